@@ -1,0 +1,5 @@
+module.exports = {
+  printWidth: 100,
+  proseWrap: 'always',
+  singleQuote: true,
+};
