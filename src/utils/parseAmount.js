@@ -1,0 +1,65 @@
+import Decimal from 'decimal.js';
+import { roundAmount } from './money';
+import { formatInteger } from './text';
+
+export const MAX_AMOUNT = 1000000;
+
+const CURRENCY =
+  '(?:(?:[a-z]{1,2} ?)?[$€£¥₹₩₱₽₺₪฿]|usd|cad|aud|nzd|mxn|eur|gbp|chf|jpy|sek|nok|dkk|kr|zł)';
+const CURRENCY_AFFIX = new RegExp(`^${CURRENCY}\\s*|\\s*${CURRENCY}$`, 'gi');
+const NEGATIVE_NUMBER = /^\D*[-−–]\D*\d|^\D*\(.*\d.*\)$/;
+// "1,234" and "1.250": the separator could mark decimals or thousands.
+const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const NUMBER_PATTERNS = {
+  '.': /^(\d*|[1-9]\d{0,2}(?:[,'’\s]\d{3})+)(?:\.(\d*))?$/,
+  ',': /^(\d*|[1-9]\d{0,2}(?:[.'’\s]\d{3})+)(?:,(\d*))?$/,
+};
+
+/** Returns `text` as a Decimal, or null if it is not a number written with `decimalSeparator`. */
+function parseDecimal(text, decimalSeparator) {
+  const match = NUMBER_PATTERNS[decimalSeparator].exec(text);
+  if (!match || !/\d/.test(text)) {
+    return null;
+  }
+  const [, integerPart, fractionDigits = ''] = match;
+  return new Decimal(`0${integerPart.replace(/\D/g, '')}.${fractionDigits}0`);
+}
+
+/**
+ * Parses an amount as people type or paste it, with a currency sign and either separator.
+ *
+ * @param {string} text
+ * @param {object} [options]
+ * @param {'.' | ','} [options.decimalSeparator] Resolves "1,234", which is otherwise an error.
+ * @param {number} [options.maxAmount]
+ * @returns {{ value: string } | { error: string, errorCode: string }} `error` is user-facing.
+ */
+export function parseAmount(text, { decimalSeparator, maxAmount = MAX_AMOUNT } = {}) {
+  const numberText = text.trim().replace(CURRENCY_AFFIX, '');
+  if (NEGATIVE_NUMBER.test(numberText)) {
+    return { errorCode: 'negative', error: "Can't be negative. Enter 0 or more." };
+  }
+
+  const isAmbiguous = AMBIGUOUS_NUMBER.test(numberText);
+  if (isAmbiguous && !decimalSeparator) {
+    const wholeAmount = numberText.replace(/\D/, '');
+    const decimalAmount = roundAmount(numberText.replace(',', '.'));
+    return {
+      errorCode: 'ambiguous',
+      error: `Did you mean ${wholeAmount} or ${decimalAmount}? Type it that way.`,
+    };
+  }
+
+  const number = isAmbiguous
+    ? parseDecimal(numberText, decimalSeparator)
+    : (parseDecimal(numberText, '.') ?? parseDecimal(numberText, ','));
+  if (number === null) {
+    return { errorCode: 'invalid', error: "That isn't an amount. Use digits, like 12.50." };
+  }
+
+  const value = roundAmount(number);
+  if (Number(value) > maxAmount) {
+    return { errorCode: 'tooLarge', error: `Enter ${formatInteger(maxAmount)} or less.` };
+  }
+  return { value };
+}

@@ -1,0 +1,10 @@
+import { BackHandler } from 'react-native';
+
+export const backListeners = new Set();
+
+export function recordBackListeners() {
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((eventName, listener) => {
+    backListeners.add(listener);
+    return { remove: () => backListeners.delete(listener) };
+  });
+}
