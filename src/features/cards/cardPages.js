@@ -1,0 +1,28 @@
+import chunk from 'lodash/chunk';
+
+/** Cards are stored in pages, in insertion order, so a commit rewrites only the changed page. */
+export const PAGE_SIZE = 100;
+
+export function createCardPages(cards) {
+  return chunk(cards, PAGE_SIZE);
+}
+
+export function getCardsOfPages(pages) {
+  return [].concat(...pages);
+}
+
+/** Returns the cards of each page that is not the same array in `otherPages`. */
+export function getCardsOfChangedPages(pages, otherPages) {
+  return getCardsOfPages(pages.filter((page, index) => page !== otherPages[index]));
+}
+
+/** Returns the indexes of `cardId` in `pages`, or null. Searches the newest page first. */
+export function findCardIndexes(pages, cardId) {
+  for (let pageIndex = pages.length - 1; pageIndex >= 0; pageIndex--) {
+    const cardIndex = pages[pageIndex].findIndex((card) => card.id === cardId);
+    if (cardIndex !== -1) {
+      return { pageIndex, cardIndex };
+    }
+  }
+  return null;
+}

@@ -1,0 +1,79 @@
+import times from 'lodash/times';
+import {
+  buildCard,
+  buildCardFields,
+  buildListedCard,
+  buildSaleTerms,
+  buildSoldCard,
+} from '../../../test/builders';
+import {
+  addCard,
+  cardsReducer,
+  deleteCard,
+  listCard,
+  revertSale,
+  sellCard,
+  unlistCard,
+  updateCard,
+} from './cardsSlice';
+
+const reduceCard = (card, actions) => actions.reduce(cardsReducer, [[card]])[0][0];
+
+test('starts a new page after 100 cards', () => {
+  const pages = cardsReducer([times(100, () => buildCard())], addCard(buildCardFields()));
+
+  expect(pages.map((page) => page.length)).toEqual([100, 1]);
+});
+
+test('keeps later pages at their index when a page becomes empty', () => {
+  const [firstCard, secondCard] = [buildCard(), buildCard()];
+
+  expect(cardsReducer([[firstCard], [secondCard]], deleteCard(firstCard.id))).toEqual([
+    [],
+    [secondCard],
+  ]);
+});
+
+test('records an event for every status change', () => {
+  const card = buildCard();
+
+  const { events } = reduceCard(card, [
+    listCard(card.id),
+    unlistCard(card.id),
+    sellCard(card.id, buildSaleTerms()),
+    revertSale(card.id),
+  ]);
+
+  expect(events.map((event) => event.type)).toEqual([
+    'Added',
+    'Listed',
+    'Unlisted',
+    'Sold',
+    'SaleReverted',
+  ]);
+});
+
+test.each([
+  ['Inventory', buildCard],
+  ['Listed', buildListedCard],
+])('reverting a sale restores the status %s', (status, buildUnsoldCard) => {
+  const card = buildUnsoldCard();
+
+  const revertedCard = reduceCard(card, [sellCard(card.id, buildSaleTerms()), revertSale(card.id)]);
+
+  expect(revertedCard).toMatchObject({ status, sale: null });
+});
+
+test('rejects a second sale of a sold card', () => {
+  const card = buildSoldCard();
+
+  expect(() => reduceCard(card, [sellCard(card.id, buildSaleTerms())])).toThrow('has status Sold');
+});
+
+test("a sold card's new purchase price changes its profit and keeps its fee", () => {
+  const card = buildSoldCard();
+
+  const { sale } = reduceCard(card, [updateCard(card.id, { purchasePrice: '20.00' })]);
+
+  expect(sale).toMatchObject({ feeAmount: '6.80', profit: '19.20' });
+});
