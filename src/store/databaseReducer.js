@@ -1,0 +1,39 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { bulkBatchReducer } from '../features/bulkAdd/bulkBatchSlice';
+import { allocateLot } from '../features/bulkAdd/lotAllocation';
+import { createCardPages } from '../features/cards/cardPages';
+import { cardsReducer, setPurchasePrices } from '../features/cards/cardsSlice';
+import { draftsReducer } from '../features/cardForm/draftsSlice';
+import { feeProfilesReducer } from '../features/feeProfiles/feeProfilesSlice';
+import { settingsReducer } from '../features/settings/settingsSlice';
+
+const slicesReducer = combineReducers({
+  cardPages: cardsReducer,
+  feeProfiles: feeProfilesReducer,
+  settings: settingsReducer,
+  drafts: draftsReducer,
+  bulkBatch: bulkBatchReducer,
+});
+
+/**
+ * Reduces all stored data. An action that changes the open lot also reprices the lot's cards, so
+ * every commit stores purchase prices that add up to the lot price.
+ */
+export function databaseReducer(state, action) {
+  const nextState = slicesReducer(state, action);
+  const { lot } = nextState.bulkBatch;
+  if (lot === null || lot === state.bulkBatch.lot) {
+    return nextState;
+  }
+  const cardPages = cardsReducer(nextState.cardPages, setPurchasePrices(allocateLot(lot)));
+  return { ...nextState, cardPages };
+}
+
+/** Returns the database of a fresh install, with `cards` and any other `slices` put in. */
+export function createDatabase({ cards = [], ...slices } = {}) {
+  return {
+    ...slicesReducer(undefined, { type: 'database/initialize' }),
+    ...slices,
+    cardPages: createCardPages(cards),
+  };
+}

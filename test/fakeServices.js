@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { createFakePhotoFiles } from './fakePhotoFiles';
+import { createFakeStorage } from './fakeStorage';
+
+const WINDOW_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, bottom: 34, left: 0, right: 0 },
+};
+
+const FakeSafeAreaProvider = (props) => (
+  <SafeAreaProvider initialMetrics={WINDOW_METRICS} {...props} />
+);
+
+const FakeDatePicker = ({ isVisible, onSelect }) =>
+  isVisible && <View testID="date-picker" onSelect={onSelect} />;
+
+/** @returns {import('../src/services/ServicesContext').Services} */
+export function createFakeServices() {
+  return {
+    storage: createFakeStorage(),
+    photoPicker: {
+      takePhoto: jest.fn(async () => ({ status: 'picked', uri: 'file:///cache/camera.jpg' })),
+      choosePhoto: jest.fn(async () => ({ status: 'picked', uri: 'file:///cache/library.png' })),
+    },
+    photoFiles: createFakePhotoFiles(),
+    deviceStorage: {
+      prepareDirectories: jest.fn(async () => {}),
+      deleteTemporaryFiles: jest.fn(async () => {}),
+      getFreeBytes: jest.fn(async () => 2 ** 33),
+    },
+    systemSettings: { open: jest.fn(async () => {}) },
+    DatePicker: FakeDatePicker,
+    SafeAreaProvider: FakeSafeAreaProvider,
+  };
+}
