@@ -1,0 +1,26 @@
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/**
+ * Fills its parent, which must start at the top of the window, and keeps `children` above the
+ * keyboard. The bottom inset that they pad for goes behind the keyboard. Android needs this as
+ * well as iOS, because an edge-to-edge window is not resized.
+ */
+const KeyboardSafeView = ({ style, children }) => {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.container, { paddingTop: insets.top }, style]}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { flex: 1, pointerEvents: 'box-none' },
+});
+
+export default KeyboardSafeView;

@@ -1,0 +1,22 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+const MotionContext = createContext(false);
+
+/** Reads the system's reduce-motion setting once, so a component knows it on its first render. */
+export const MotionProvider = ({ children }) => {
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsMotionReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return <MotionContext value={isMotionReduced}>{children}</MotionContext>;
+};
+
+export const useIsMotionReduced = () => useContext(MotionContext);

@@ -1,0 +1,27 @@
+import { parseAmount } from '../../utils/parseAmount';
+import TextField from './TextField';
+
+/** A TextField for money. Valid text becomes the normalized amount when the field loses focus. */
+const AmountField = ({ currencySymbol, value, onChange, onBlur, ...fieldProps }) => {
+  function normalizeAmount() {
+    const { value: amount } = parseAmount(value);
+    if (amount !== undefined && amount !== value) {
+      onChange(amount);
+    }
+    onBlur?.();
+  }
+
+  return (
+    <TextField
+      prefix={currencySymbol}
+      keyboardType="decimal-pad"
+      returnKeyType="done"
+      value={value}
+      onChange={onChange}
+      onBlur={normalizeAmount}
+      {...fieldProps}
+    />
+  );
+};
+
+export default AmountField;

@@ -1,0 +1,74 @@
+import { Keyboard, StyleSheet } from 'react-native';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useServices } from '../../services/ServicesContext';
+import { colors, spacing } from '../../theme/theme';
+import { formatIsoDate, formatRelativeDate, getToday, parseDate } from '../../utils/dates';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import Touchable from '../Touchable';
+import FieldFrame, { getFieldPadding } from './FieldFrame';
+import { usePickerFrameRef } from './usePickerFrameRef';
+
+/** A labelled date up to today. A null `value` shows `placeholder`, or means today without one. */
+const DateField = ({ ref, value, placeholder, onChange, onBlur, ...frameProps }) => {
+  const { label, error, isCompact } = frameProps;
+  const { DatePicker } = useServices();
+  const frameRef = usePickerFrameRef(ref);
+  const picker = useDisclosure();
+
+  const date = value ?? getToday();
+  const isPlaceholderShown = value === null && placeholder !== undefined;
+  const text = isPlaceholderShown ? placeholder : formatRelativeDate(date);
+
+  function openPicker() {
+    Keyboard.dismiss();
+    picker.open();
+  }
+
+  function selectDate(dateObject) {
+    onChange(formatIsoDate(dateObject));
+    onBlur?.();
+    picker.close();
+  }
+
+  return (
+    <FieldFrame ref={frameRef} isFocused={picker.isVisible} {...frameProps}>
+      <Touchable
+        aria-label={label}
+        aria-valuetext={text}
+        accessibilityHint={error}
+        onPress={openPicker}
+        style={[
+          styles.control,
+          { paddingLeft: getFieldPadding(isCompact) },
+          !isCompact && styles.controlWithIcon,
+        ]}
+      >
+        <AppText
+          variant="input"
+          color={isPlaceholderShown ? colors.placeholder : colors.text}
+          style={styles.text}
+        >
+          {text}
+        </AppText>
+        {!isCompact && <Icon name="calendar-blank-outline" size={18} color={colors.placeholder} />}
+      </Touchable>
+      <DatePicker
+        isVisible={picker.isVisible}
+        title={label}
+        date={parseDate(date)}
+        maximumDate={new Date()}
+        onSelect={selectDate}
+        onCancel={picker.close}
+      />
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  control: { alignItems: 'center', flex: 1, flexDirection: 'row' },
+  controlWithIcon: { paddingRight: spacing.stack },
+  text: { flex: 1 },
+});
+
+export default DateField;

@@ -1,0 +1,118 @@
+import { useMemo } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
+import { addOpacity, colors, radii, sizes, spacing, surfaces, textStyles } from '../../theme/theme';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import FieldFrame, { getFieldPadding } from './FieldFrame';
+import SelectOption from './SelectOption';
+import { usePickerFrameRef } from './usePickerFrameRef';
+
+// Below this width, "Raw · Near Mint" and a compact "Basketball" no longer fit beside the chevron.
+const NARROW_WINDOW_WIDTH = 375;
+
+const renderOption = (option, isSelected) => (
+  <SelectOption option={option} isSelected={isSelected} />
+);
+const CHEVRON = <Icon name="chevron-down" size={18} color={colors.placeholder} />;
+
+/**
+ * A labelled picker. Each of `options` is { value, label } with an optional `shortLabel` for a
+ * narrow field, `icon`, `iconColor`, and a `detail` in `detailColor` at the end of its row.
+ */
+const SelectField = ({
+  ref,
+  options,
+  value,
+  placeholder = 'Choose',
+  onChange,
+  onBlur,
+  ...frameProps
+}) => {
+  const { label, isCompact } = frameProps;
+  const frameRef = usePickerFrameRef(ref);
+  const padding = getFieldPadding(isCompact);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
+  const hasChevron = !(isCompact && isNarrow);
+  const hasShortLabel = isCompact || isNarrow;
+
+  // Dropdown writes `_index` onto its items, so it gets copies.
+  const items = useMemo(
+    () =>
+      options.map((option) => ({
+        ...option,
+        selectedLabel: (hasShortLabel && option.shortLabel) || option.label,
+        accessibilityLabel: [option.label, option.detail].filter(Boolean).join(', '),
+      })),
+    [options, hasShortLabel],
+  );
+
+  function selectItem(item) {
+    onChange(item.value);
+    onBlur?.();
+  }
+
+  return (
+    <FieldFrame ref={frameRef} {...frameProps}>
+      <Dropdown
+        // An anchored list would be as narrow as the field, too narrow for a label and a detail.
+        mode="modal"
+        dropdownPosition="bottom"
+        data={items}
+        value={value}
+        valueField="value"
+        labelField="selectedLabel"
+        accessibilityLabel={label}
+        itemAccessibilityLabelField="accessibilityLabel"
+        placeholder={placeholder}
+        autoScroll={false}
+        onFocus={() => Keyboard.dismiss()}
+        onChange={selectItem}
+        renderItem={renderOption}
+        renderRightIcon={() => hasChevron && CHEVRON}
+        flatListProps={{
+          accessibilityLabel: undefined,
+          initialNumToRender: items.length,
+          ListHeaderComponent: (
+            <AppText role="heading" variant="heading" style={styles.title}>
+              {label}
+            </AppText>
+          ),
+        }}
+        selectedTextProps={{ numberOfLines: 1 }}
+        activeColor={addOpacity(colors.accent, 0.08)}
+        backgroundColor={colors.backdrop}
+        containerStyle={styles.list}
+        style={[styles.dropdown, { paddingRight: padding - spacing.xs }]}
+        placeholderStyle={[styles.text, styles.placeholder, { paddingLeft: padding }]}
+        selectedTextStyle={[styles.text, { paddingLeft: padding }]}
+      />
+    </FieldFrame>
+  );
+};
+
+const TEXT_LINE_HEIGHT = 22;
+
+const styles = StyleSheet.create({
+  dropdown: { flex: 1 },
+  // The text's padding gives Dropdown's touchable its height.
+  text: {
+    ...textStyles.input,
+    color: colors.text,
+    lineHeight: TEXT_LINE_HEIGHT,
+    paddingVertical: (sizes.touchTarget - TEXT_LINE_HEIGHT) / 2,
+  },
+  placeholder: { color: colors.placeholder },
+  list: {
+    ...surfaces.panel,
+    borderRadius: radii.dialog,
+    maxHeight: '80%',
+    overflow: 'hidden',
+    paddingBottom: spacing.sm,
+    width: 296,
+  },
+  title: { padding: spacing.gutter, paddingBottom: spacing.sm },
+});
+
+export default SelectField;

@@ -1,0 +1,80 @@
+import { useImperativeHandle, useRef, useState } from 'react';
+import { colors } from '../../theme/theme';
+import AppText from '../AppText';
+import AppTextInput from '../AppTextInput';
+import FieldFrame, { getFieldPadding } from './FieldFrame';
+
+/** A labelled text input whose ref has `focus()`. Other props go to TextInput. */
+const TextField = ({
+  ref,
+  label,
+  labelIcon,
+  error,
+  prefix,
+  isCompact,
+  style,
+  onChange,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) => {
+  const frameRef = useRef(null);
+  const inputRef = useRef(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const padding = getFieldPadding(isCompact);
+
+  useImperativeHandle(ref, () => ({
+    focus() {
+      inputRef.current.focus();
+      // An input that already has focus emits no focus event.
+      frameRef.current.keepInView();
+    },
+  }));
+
+  function startEditing() {
+    setIsFocused(true);
+    frameRef.current.keepInView();
+    onFocus?.();
+  }
+
+  function endEditing() {
+    setIsFocused(false);
+    frameRef.current?.releaseView();
+    onBlur?.();
+  }
+
+  return (
+    <FieldFrame
+      ref={frameRef}
+      label={label}
+      labelIcon={labelIcon}
+      error={error}
+      isFocused={isFocused}
+      isCompact={isCompact}
+      style={style}
+    >
+      {prefix && (
+        <AppText
+          aria-hidden
+          variant="input"
+          color={colors.placeholder}
+          style={{ paddingLeft: padding }}
+        >
+          {prefix}
+        </AppText>
+      )}
+      <AppTextInput
+        ref={inputRef}
+        aria-label={label}
+        accessibilityHint={error}
+        onChangeText={onChange}
+        onFocus={startEditing}
+        onBlur={endEditing}
+        style={{ paddingLeft: prefix ? padding / 2 : padding, paddingRight: padding }}
+        {...inputProps}
+      />
+    </FieldFrame>
+  );
+};
+
+export default TextField;
