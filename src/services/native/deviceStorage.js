@@ -1,0 +1,44 @@
+import {
+  CachesDirectoryPath,
+  getFSInfo,
+  LibraryDirectoryPath,
+  mkdir,
+  readDir,
+  TemporaryDirectoryPath,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
+import { PHOTO_DIRECTORY } from '../../features/photos/photoPaths';
+import { getAbsolutePath } from './photoFiles';
+
+const BUNDLE_ID = 'com.flipsleeve.app';
+const EXCLUDED_FROM_ICLOUD = { NSURLIsExcludedFromBackupKey: true };
+
+// The pickers, the resizer and the app name each temporary file or directory with a UUID.
+const TEMPORARY_NAME = /^(rn_image_picker_lib_temp_)?[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/i;
+
+async function deleteTemporaryEntries(directoryPath) {
+  const entries = await readDir(directoryPath);
+  await Promise.all(
+    entries.filter(({ name }) => TEMPORARY_NAME.test(name)).map(({ path }) => unlink(path)),
+  );
+}
+
+export const deviceStorage = {
+  async prepareDirectories() {
+    await mkdir(getAbsolutePath(PHOTO_DIRECTORY), EXCLUDED_FROM_ICLOUD);
+    if (Platform.OS === 'ios') {
+      // AsyncStorage keeps its database under this directory.
+      await mkdir(`${LibraryDirectoryPath}/Application Support/${BUNDLE_ID}`, EXCLUDED_FROM_ICLOUD);
+    }
+  },
+
+  async deleteTemporaryFiles() {
+    await deleteTemporaryEntries(CachesDirectoryPath);
+    await deleteTemporaryEntries(TemporaryDirectoryPath);
+  },
+
+  async getFreeBytes() {
+    return (await getFSInfo()).freeSpace;
+  },
+};

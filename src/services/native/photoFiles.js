@@ -1,0 +1,50 @@
+import ImageResizer from '@bam.tech/react-native-image-resizer';
+import {
+  DocumentDirectoryPath,
+  exists,
+  moveFile,
+  readdir,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import { PHOTO_DIRECTORY } from '../../features/photos/photoPaths';
+
+const JPEG_QUALITY = 85;
+const ROTATION_DEGREES = 0;
+const CACHE_OUTPUT_PATH = null;
+const SHOULD_KEEP_METADATA = false;
+
+// The iOS documents path changes with each app update, so it is never stored.
+export const getAbsolutePath = (path) => `${DocumentDirectoryPath}/${path}`;
+
+export const photoFiles = {
+  async writeResizedJpeg(sourceUri, path, maxEdge) {
+    const resizedImage = await ImageResizer.createResizedImage(
+      sourceUri,
+      maxEdge,
+      maxEdge,
+      'JPEG',
+      JPEG_QUALITY,
+      ROTATION_DEGREES,
+      CACHE_OUTPUT_PATH,
+      SHOULD_KEEP_METADATA,
+      { mode: 'contain', onlyScaleDown: true },
+    );
+    await moveFile(resizedImage.path, getAbsolutePath(path));
+  },
+
+  getUri: (path) => `file://${getAbsolutePath(path)}`,
+
+  hasFile: (path) => exists(getAbsolutePath(path)),
+
+  async deleteFile(path) {
+    // unlink rejects on a missing file, with a different error code on each platform.
+    if (await exists(getAbsolutePath(path))) {
+      await unlink(getAbsolutePath(path));
+    }
+  },
+
+  async listFiles() {
+    const fileNames = await readdir(getAbsolutePath(PHOTO_DIRECTORY));
+    return fileNames.map((fileName) => `${PHOTO_DIRECTORY}/${fileName}`);
+  },
+};
