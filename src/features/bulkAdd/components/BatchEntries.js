@@ -1,0 +1,91 @@
+import { FlatList, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import Button from '../../../components/Button';
+import ListPanel from '../../../components/ListPanel';
+import ListRow from '../../../components/ListRow';
+import SectionHeader from '../../../components/SectionHeader';
+import Sheet from '../../../components/Sheet';
+import SheetLayout from '../../../components/SheetLayout';
+import SlideIn from '../../../components/SlideIn';
+import TextButton from '../../../components/TextButton';
+import { useToast } from '../../../components/ToastContext';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useThrottledPress } from '../../../hooks/useThrottledPress';
+import { useCommit } from '../../../store/useCommit';
+import { spacing } from '../../../theme/theme';
+import { formatAmount } from '../../../utils/money';
+import { formatCount } from '../../../utils/text';
+import { deleteCard } from '../../cards/cardsSlice';
+import { selectCurrencySymbol } from '../../settings/settingsSlice';
+import { selectBulkBatch } from '../bulkBatchSlice';
+import BatchEntryRow from './BatchEntryRow';
+
+const RECENT_ENTRY_COUNT = 3;
+const NO_LOT_HINT = 'Paid one price for many cards? Set a lot price first and they share it.';
+const LOT_HINT = "Leave a card's price blank and it takes an even share of the lot.";
+
+/** The newest entries of the batch, and a sheet with all of them. Each entry can be undone. */
+const BatchEntries = () => {
+  const { cardIds, lot } = useSelector(selectBulkBatch);
+  const currencySymbol = useSelector(selectCurrencySymbol);
+  const { commitAction } = useCommit();
+  const { showSuccess } = useToast();
+  const allEntriesSheet = useDisclosure();
+
+  // The next entry moves under the finger, so all rows share one throttle.
+  const undoEntry = useThrottledPress(async (card) => {
+    if (await commitAction(deleteCard(card.id))) {
+      showSuccess(`Removed ${card.playerName}`);
+    }
+  });
+
+  const newestFirstIds = [...cardIds].reverse();
+  const lotCaption =
+    lot &&
+    `${formatAmount(lot.price, currencySymbol)} across ${formatCount(lot.members.length, 'card')}`;
+
+  return (
+    <>
+      <SectionHeader title="Last added" caption={lotCaption} />
+      <ListPanel>
+        {cardIds.length === 0 && (
+          <ListRow
+            icon="card-multiple-outline"
+            title="Nothing added yet"
+            subtitle={lot ? LOT_HINT : NO_LOT_HINT}
+          />
+        )}
+        {newestFirstIds.slice(0, RECENT_ENTRY_COUNT).map((cardId) => (
+          <SlideIn key={cardId}>
+            <BatchEntryRow cardId={cardId} onUndo={undoEntry} />
+          </SlideIn>
+        ))}
+        {cardIds.length > RECENT_ENTRY_COUNT && (
+          <TextButton label="Show all" onPress={allEntriesSheet.open} />
+        )}
+      </ListPanel>
+      <Sheet isVisible={allEntriesSheet.isVisible} onClose={allEntriesSheet.close}>
+        <SheetLayout
+          title={`${formatCount(cardIds.length, 'card')} added`}
+          subtitle={lotCaption}
+          isScrollable={false}
+          footer={<Button label="Close" variant="secondary" onPress={allEntriesSheet.close} />}
+        >
+          <FlatList
+            data={newestFirstIds}
+            keyExtractor={(cardId) => cardId}
+            renderItem={({ item }) => <BatchEntryRow cardId={item} onUndo={undoEntry} />}
+            windowSize={5}
+            contentContainerStyle={styles.list}
+          />
+        </SheetLayout>
+      </Sheet>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.gutter },
+});
+
+export default BatchEntries;

@@ -1,0 +1,38 @@
+import { useSelector } from 'react-redux';
+import Chip from '../../../components/Chip';
+import ListRow from '../../../components/ListRow';
+import { formatAmount } from '../../../utils/money';
+import { joinParts } from '../../../utils/text';
+import { formatYearAndBrand } from '../../cards/cardText';
+import { useCard } from '../../cards/useCard';
+import CardThumbnail from '../../photos/components/CardThumbnail';
+import { selectCurrencySymbol } from '../../settings/settingsSlice';
+import { selectHasLotShare } from '../bulkAddSelectors';
+
+const BatchEntryRow = ({ cardId, onUndo }) => {
+  const card = useCard(cardId);
+  const currencySymbol = useSelector(selectCurrencySymbol);
+  const hasLotShare = useSelector((state) => selectHasLotShare(state, cardId));
+  const priceText =
+    formatAmount(card.purchasePrice, currencySymbol) + (hasLotShare ? ' share' : '');
+
+  return (
+    <ListRow
+      leading={<CardThumbnail card={card} width={34} />}
+      title={card.playerName}
+      // The price comes first, so that truncation never reaches it.
+      subtitle={joinParts([priceText, formatYearAndBrand(card)])}
+      numberOfLines={1}
+      trailing={
+        <Chip
+          icon="undo"
+          label="Undo"
+          aria-label={`Undo ${card.playerName}`}
+          onPress={() => onUndo(card)}
+        />
+      }
+    />
+  );
+};
+
+export default BatchEntryRow;

@@ -1,0 +1,66 @@
+import { useMemo } from 'react';
+import ConfirmDialog from '../../../components/ConfirmDialog';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { useToast } from '../../../components/ToastContext';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { createCardSchema } from '../../cards/cardSchema';
+import { updateCard } from '../../cards/cardsSlice';
+import { useCard } from '../../cards/useCard';
+import { getFormValues } from '../cardFormValues';
+import CardFormLayout, { FIELD_ORDER } from '../components/CardFormLayout';
+import { FormId } from '../formIds';
+import { useCardForm } from '../useCardForm';
+
+const EditCardScreen = ({ navigation, route }) => {
+  const card = useCard(route.params.cardId);
+  const { showSuccess } = useToast();
+  const discardDialog = useDisclosure();
+  const schema = useMemo(() => createCardSchema({ storedCard: card }), [card]);
+  const cardForm = useCardForm({
+    formId: FormId.Edit,
+    cardId: card.id,
+    initialValues: getFormValues(card),
+    schema,
+    fieldOrder: FIELD_ORDER,
+    createAction: (fields) => updateCard(card.id, fields),
+    onSaved: closeAfterSave,
+  });
+  const allowLeaving = useLeaveGuard(cardForm.hasChanges, discardDialog.open);
+
+  function closeScreen() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  function closeAfterSave() {
+    closeScreen();
+    showSuccess('Changes saved');
+  }
+
+  function discardChanges() {
+    cardForm.deleteDraft();
+    closeScreen();
+  }
+
+  return (
+    <>
+      <CardFormLayout
+        cardForm={cardForm}
+        header={<ScreenHeader title="Edit Card" onBack={navigation.goBack} />}
+      />
+      <ConfirmDialog
+        isVisible={discardDialog.isVisible}
+        icon="pencil-off-outline"
+        title="Discard your changes?"
+        message="The card will stay as it was."
+        cancelLabel="Keep Editing"
+        confirmLabel="Discard"
+        onConfirm={discardChanges}
+        onClose={discardDialog.close}
+      />
+    </>
+  );
+};
+
+export default EditCardScreen;

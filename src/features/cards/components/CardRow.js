@@ -1,0 +1,89 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
+import Touchable from '../../../components/Touchable';
+import { colors, getProfitColor, spacing, surfaces } from '../../../theme/theme';
+import { formatAmount, formatProfit } from '../../../utils/money';
+import CardThumbnail from '../../photos/components/CardThumbnail';
+import { formatCardSet, getSportName } from '../cardText';
+import StatusBadge from './StatusBadge';
+
+function getRowFigure({ sale, purchasePrice }, currencySymbol) {
+  if (sale === null) {
+    return { text: formatAmount(purchasePrice, currencySymbol), caption: 'cost' };
+  }
+  return {
+    text: formatProfit(sale.profit, currencySymbol),
+    caption: Number(sale.profit) < 0 ? 'loss' : 'profit',
+    color: getProfitColor(sale.profit),
+  };
+}
+
+const CardRow = ({ card, currencySymbol, onOpen }) => {
+  const figure = getRowFigure(card, currencySymbol);
+  const subtitle = formatCardSet(card) || getSportName(card);
+  const labelParts = [
+    card.playerName,
+    subtitle,
+    card.gradeLabel,
+    card.status,
+    `${figure.caption} ${figure.text}`,
+  ];
+
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => onOpen(card.id)}
+      style={styles.row}
+    >
+      <CardThumbnail card={card} width={52} />
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <AppText variant="row" numberOfLines={1} style={styles.leftText}>
+            {card.playerName}
+          </AppText>
+          <AppText variant="rowAmount" color={figure.color}>
+            {figure.text}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText
+            variant="caption"
+            color={colors.textSecondary}
+            numberOfLines={1}
+            style={styles.leftText}
+          >
+            {subtitle}
+          </AppText>
+          <AppText variant="caption" color={colors.textSecondary}>
+            {figure.caption}
+          </AppText>
+        </View>
+        <View style={styles.badges}>
+          <StatusBadge status={card.status} />
+          {card.gradeLabel !== '' && <Badge label={card.gradeLabel} style={styles.gradeBadge} />}
+        </View>
+      </View>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    ...surfaces.panel,
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+    marginBottom: spacing.stack,
+    padding: spacing.stack,
+    paddingRight: spacing.panel,
+  },
+  texts: { flex: 1 },
+  line: { flexDirection: 'row', gap: spacing.sm },
+  leftText: { flex: 1 },
+  badges: { flexDirection: 'row', gap: 6, marginTop: 6 },
+  gradeBadge: { flexShrink: 1 },
+});
+
+export default memo(CardRow);

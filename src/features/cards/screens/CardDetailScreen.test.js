@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+import { buildCard, buildListedCard, buildSoldCard } from '../../../../test/builders';
+import { renderApp } from '../../../../test/renderApp';
+import { readStoredCards } from '../../../../test/storedData';
+import { openCard, pressButton } from '../../../../test/userActions';
+
+async function openDetail(card) {
+  const services = await renderApp({ cards: [card] });
+  await openCard();
+  return services;
+}
+
+test.each([
+  'Paid, $10.00',
+  'Held, 34 days',
+  'Sport, Racing',
+  'Condition, Graded',
+  'Grade, PSA 9',
+  'Purchased, Dec 6, 2026',
+])('shows "%s"', async (label) => {
+  await openDetail(
+    buildCard({ sport: 'Other', sportOther: 'Racing', condition: 'Graded', gradeLabel: 'PSA 9' }),
+  );
+
+  expect(screen.getByLabelText(label)).toBeVisible();
+});
+
+test('stops counting days held at the sale', async () => {
+  await openDetail(buildSoldCard({}, { saleDate: '2026-12-07' }));
+
+  expect(screen.getByLabelText('Held, 1 day')).toBeVisible();
+});
+
+test('Mark Listed shows in the status and in the history', async () => {
+  await openDetail(buildCard());
+
+  await pressButton('Mark Listed');
+
+  expect(screen.getAllByText('Listed')).toHaveLength(2);
+});
+
+test('Back to Inventory unlists the card', async () => {
+  const services = await openDetail(buildListedCard());
+
+  await pressButton('Back to Inventory');
+
+  expect(await readStoredCards(services)).toMatchObject([{ status: 'Inventory' }]);
+});
+
+test('cancelling the confirmation keeps the card', async () => {
+  const services = await openDetail(buildCard());
+
+  await pressButton('Delete card');
+  await pressButton('Cancel');
+
+  expect(await readStoredCards(services)).toHaveLength(1);
+});
+
+test('warns that deleting a sold card changes the totals', async () => {
+  await openDetail(buildSoldCard());
+
+  await pressButton('Delete card');
+
+  expect(screen.getByText(/your totals will change/)).toBeOnTheScreen();
+});

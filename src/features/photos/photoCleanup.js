@@ -1,0 +1,43 @@
+import difference from 'lodash/difference';
+import { getCardsOfChangedPages, getCardsOfPages } from '../cards/cardPages';
+import { getPhotoFilePaths } from './photoPaths';
+import { deletePhoto } from './photoStorage';
+
+function getPhotoPaths(cards, drafts) {
+  const owners = cards.concat(Object.values(drafts).map((draft) => draft.values));
+  return owners.map((owner) => owner.photoPath).filter(Boolean);
+}
+
+function getReferencedPhotoPaths({ cardPages, drafts }) {
+  return getPhotoPaths(getCardsOfPages(cardPages), drafts);
+}
+
+/** Returns the photo paths in the drafts of `database` and the pages that `otherDatabase` lacks. */
+function getChangedPhotoPaths(database, otherDatabase) {
+  return getPhotoPaths(
+    getCardsOfChangedPages(database.cardPages, otherDatabase.cardPages),
+    database.drafts,
+  );
+}
+
+/** Deletes the photos that `previousDatabase` refers to and the committed `database` does not. */
+export function deleteDroppedPhotos(photoFiles, previousDatabase, database) {
+  // Most commits drop no photo, and comparing only the changed pages proves it without a full scan.
+  const candidatePaths = difference(
+    getChangedPhotoPaths(previousDatabase, database),
+    getChangedPhotoPaths(database, previousDatabase),
+  );
+  if (candidatePaths.length === 0) {
+    return;
+  }
+  for (const photoPath of difference(candidatePaths, getReferencedPhotoPaths(database))) {
+    deletePhoto(photoFiles, photoPath);
+  }
+}
+
+/** Deletes each file in the photo directory that no card or draft of `database` refers to. */
+export async function deleteUnreferencedFiles(photoFiles, database) {
+  const referencedPaths = getReferencedPhotoPaths(database).flatMap(getPhotoFilePaths);
+  const unreferencedPaths = difference(await photoFiles.listFiles(), referencedPaths);
+  await Promise.allSettled(unreferencedPaths.map((path) => photoFiles.deleteFile(path)));
+}

@@ -1,0 +1,26 @@
+import noop from 'lodash/noop';
+import { openStore } from '../../store/openStore';
+import { deleteDroppedPhotos, deleteUnreferencedFiles } from '../photos/photoCleanup';
+
+/**
+ * Opens the store, connects the effects of a commit, and deletes the files that earlier runs left.
+ * Rejects without touching any file if the stored data cannot be loaded.
+ */
+export async function openCollection(services) {
+  const { deviceStorage, photoFiles } = services;
+
+  function runCommitEffects({ previousDatabase, database }) {
+    deleteDroppedPhotos(photoFiles, previousDatabase, database);
+  }
+
+  const store = await openStore(services, runCommitEffects);
+
+  // Awaited so that no new photo is mistaken for a leftover. A failure must not lock the user out
+  // of their cards, and the next launch repeats each step.
+  await deviceStorage.prepareDirectories().catch(noop);
+  await Promise.allSettled([
+    deviceStorage.deleteTemporaryFiles(),
+    deleteUnreferencedFiles(photoFiles, store.getState().committed),
+  ]);
+  return store;
+}
