@@ -1,0 +1,36 @@
+import { writePhoto } from '../../src/features/photos/photoStorage';
+import { createDatabase } from '../../src/store/databaseReducer';
+import { replaceDatabase } from '../../src/store/replaceDatabase';
+import { openPhotoFiles } from '../services/photoFiles';
+import { openStorage } from '../services/storage';
+import { drawCardArt } from './drawCardArt';
+import { generateCards } from './generateCards';
+import { generateExtremeCards } from './generateExtremeCards';
+
+const SAMPLE_CARD_COUNT = 40;
+
+async function generateSampleCards(photoFiles) {
+  const cards = generateCards(SAMPLE_CARD_COUNT);
+  const photographedCards = cards.filter((card, index) => index % 4 !== 1);
+  await Promise.all(
+    photographedCards.map(async (card, index) => {
+      card.photoPath = await writePhoto(photoFiles, await drawCardArt(card.playerName, index));
+    }),
+  );
+  return cards;
+}
+
+async function generateSeedCards(seed) {
+  if (seed === 'sample') {
+    return generateSampleCards(await openPhotoFiles(seed));
+  }
+  return seed === 'extreme' ? generateExtremeCards() : generateCards(Number(seed));
+}
+
+/** Fills the database of `seed` ('sample', 'extreme' or a card count) on its first use. */
+export async function seedCollection(seed) {
+  const storage = openStorage(seed);
+  if ((await storage.getAllKeys()).length === 0) {
+    await replaceDatabase(storage, createDatabase({ cards: await generateSeedCards(seed) }));
+  }
+}

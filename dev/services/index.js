@@ -1,0 +1,31 @@
+import DatePicker from './DatePicker';
+import { openPhotoFiles } from './photoFiles';
+import { createPhotoPicker } from './photoPicker';
+import { createSafeAreaProvider } from './safeAreaProvider';
+import { injectStorageFault, openStorage } from './storage';
+
+/**
+ * Creates the browser's services for the preview options in the query string.
+ *
+ * @returns {Promise<import('../../src/services/ServicesContext').Services>}
+ */
+export async function createBrowserServices({ seed, camera, storage, insets }) {
+  const photoPicker = createPhotoPicker(camera);
+  return {
+    storage: injectStorageFault(openStorage(seed), storage),
+    photoPicker,
+    photoFiles: await openPhotoFiles(seed),
+    deviceStorage: {
+      prepareDirectories: async () => {},
+      deleteTemporaryFiles: async () => {},
+      async getFreeBytes() {
+        const { quota, usage } = await navigator.storage.estimate();
+        return quota - usage;
+      },
+    },
+    // A browser has no Settings app, so opening it stands for granting camera access there.
+    systemSettings: { open: async () => photoPicker.grantCameraAccess() },
+    DatePicker,
+    SafeAreaProvider: createSafeAreaProvider(insets),
+  };
+}

@@ -1,0 +1,40 @@
+import { del, entries, set } from 'idb-keyval';
+import { openObjectStore } from './objectStore';
+
+async function resizeToJpeg(sourceUri, maxEdge) {
+  const response = await fetch(sourceUri);
+  const bitmap = await createImageBitmap(await response.blob());
+  const scale = Math.min(1, maxEdge / Math.max(bitmap.width, bitmap.height));
+  const canvas = new OffscreenCanvas(
+    Math.round(bitmap.width * scale),
+    Math.round(bitmap.height * scale),
+  );
+  const context = canvas.getContext('2d');
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
+  return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 });
+}
+
+/** Implements the PhotoFiles service with blobs in IndexedDB. */
+export async function openPhotoFiles(seed) {
+  const objectStore = openObjectStore('photos', seed);
+  const storedEntries = await entries(objectStore);
+  const urisByPath = new Map(
+    storedEntries.map(([path, blob]) => [path, URL.createObjectURL(blob)]),
+  );
+
+  return {
+    async writeResizedJpeg(sourceUri, path, maxEdge) {
+      const blob = await resizeToJpeg(sourceUri, maxEdge);
+      await set(path, blob, objectStore);
+      urisByPath.set(path, URL.createObjectURL(blob));
+    },
+    getUri: (path) => urisByPath.get(path),
+    hasFile: async (path) => urisByPath.has(path),
+    async deleteFile(path) {
+      await del(path, objectStore);
+      urisByPath.delete(path);
+    },
+    listFiles: async () => [...urisByPath.keys()],
+  };
+}
