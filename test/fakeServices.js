@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { createFakeAnalytics } from './fakeAnalytics';
 import { createFakePhotoFiles } from './fakePhotoFiles';
 import { createFakeStorage } from './fakeStorage';
 
@@ -29,6 +30,9 @@ export function createFakeServices() {
       deleteTemporaryFiles: jest.fn(async () => {}),
       getFreeBytes: jest.fn(async () => 2 ** 33),
     },
+    documentPicker: { pickFile: jest.fn(async () => null), readText: jest.fn() },
+    fileSharing: { shareTextFile: jest.fn(async () => {}) },
+    analytics: createFakeAnalytics(),
     systemSettings: { open: jest.fn(async () => {}) },
     DatePicker: FakeDatePicker,
     SafeAreaProvider: FakeSafeAreaProvider,

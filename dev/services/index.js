@@ -1,4 +1,7 @@
+import { createAnalytics } from '../../src/services/analytics';
 import DatePicker from './DatePicker';
+import { documentPicker } from './documentPicker';
+import { fileSharing } from './fileSharing';
 import { openPhotoFiles } from './photoFiles';
 import { createPhotoPicker } from './photoPicker';
 import { createSafeAreaProvider } from './safeAreaProvider';
@@ -23,6 +26,9 @@ export async function createBrowserServices({ seed, camera, storage, insets }) {
         return quota - usage;
       },
     },
+    documentPicker,
+    fileSharing,
+    analytics: createAnalytics(null),
     // A browser has no Settings app, so opening it stands for granting camera access there.
     systemSettings: { open: async () => photoPicker.grantCameraAccess() },
     DatePicker,

@@ -5,6 +5,10 @@ import { useStore } from 'react-redux';
 import BulkAddScreen from '../features/bulkAdd/screens/BulkAddScreen';
 import EditCardScreen from '../features/cardForm/screens/EditCardScreen';
 import CardDetailScreen from '../features/cards/screens/CardDetailScreen';
+import BackupScreen from '../features/backup/screens/BackupScreen';
+import ImportCsvScreen from '../features/csvImport/screens/ImportCsvScreen';
+import DeleteAllDataScreen from '../features/deleteAllData/screens/DeleteAllDataScreen';
+import FeeProfilesScreen from '../features/feeProfiles/screens/FeeProfilesScreen';
 import { colors } from '../theme/theme';
 import { selectInitialNavigationState } from './initialNavigationState';
 import TabNavigator from './TabNavigator';
@@ -27,6 +31,10 @@ const AppNavigator = () => {
         <Stack.Screen name="CardDetail" component={CardDetailScreen} />
         <Stack.Screen name="EditCard" component={EditCardScreen} />
         <Stack.Screen name="BulkAdd" component={BulkAddScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="ImportCsv" component={ImportCsvScreen} />
+        <Stack.Screen name="DeleteAllData" component={DeleteAllDataScreen} />
+        <Stack.Screen name="FeeProfiles" component={FeeProfilesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

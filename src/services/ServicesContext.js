@@ -8,6 +8,9 @@ import { createContext, useContext } from 'react';
  * @property {PhotoPicker} photoPicker
  * @property {PhotoFiles} photoFiles
  * @property {DeviceStorage} deviceStorage
+ * @property {DocumentPicker} documentPicker
+ * @property {{ shareTextFile: (file: object) => Promise<void> }} fileSharing Opens the share sheet.
+ * @property {{ track: (name: string) => void, clearQueue: () => void }} analytics
  * @property {{ open: () => Promise<void> }} systemSettings Opens the app's page in Settings.
  * @property {React.ComponentType} DatePicker Props: isVisible, title, date, maximumDate,
  *   onSelect(date) and onCancel. All dates are Date objects.
@@ -26,6 +29,12 @@ import { createContext, useContext } from 'react';
  * @property {(path: string) => Promise<boolean>} hasFile
  * @property {(path: string) => Promise<void>} deleteFile Resolves if the file is missing.
  * @property {() => Promise<string[]>} listFiles
+ *
+ * @typedef {object} DocumentPicker
+ * @property {() => Promise<PickedFile | null>} pickFile Resolves to null when cancelled.
+ * @property {(file: PickedFile) => Promise<string>} readText Invalid UTF-8 becomes U+FFFD.
+ *
+ * @typedef {{ name: string | null, size: number | null, uri: string }} PickedFile
  *
  * @typedef {object} DeviceStorage
  * @property {() => Promise<void>} prepareDirectories Creates the photo and database directories

@@ -1,8 +1,12 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { analyticsUrl } from '../../../app.json';
+import { createAnalytics } from '../analytics';
 import DatePicker from './DatePicker';
 import { deviceStorage } from './deviceStorage';
+import { documentPicker } from './documentPicker';
+import { fileSharing } from './fileSharing';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
 
@@ -13,6 +17,9 @@ export const nativeServices = {
   photoPicker,
   photoFiles,
   deviceStorage,
+  documentPicker,
+  fileSharing,
+  analytics: createAnalytics(analyticsUrl),
   systemSettings: { open: () => Linking.openSettings() },
   DatePicker,
   SafeAreaProvider,

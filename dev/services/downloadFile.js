@@ -1,0 +1,6 @@
+export function downloadFile(fileName, blob) {
+  Object.assign(document.createElement('a'), {
+    href: URL.createObjectURL(blob),
+    download: fileName,
+  }).click();
+}
