@@ -1,21 +1,29 @@
-import { useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, spacing, surfaces } from '../theme/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-/** A row of `options` ({ value, label }) that scrolls sideways when it does not fit. */
+const MIN_WINDOW_WIDTH_FOR_ONE_LINE = 370;
+
+/**
+ * A row of `options` ({ value, label }). In a narrow window or with large text, a label of two
+ * words takes two lines. If the row still does not fit, it scrolls sideways.
+ */
 const SegmentedControl = ({ options, value, onChange }) => {
+  const { width, fontScale } = useWindowDimensions();
   const scrollViewRef = useRef(null);
+  const shouldWrapLabels = width / fontScale < MIN_WINDOW_WIDTH_FOR_ONE_LINE;
   const isInSecondHalf = options.findIndex((option) => option.value === value) > options.length / 2;
 
-  useEffect(() => {
+  const scrollToSelection = useCallback(() => {
     if (isInSecondHalf) {
       scrollViewRef.current.scrollToEnd({ animated: false });
     } else {
       scrollViewRef.current.scrollTo({ x: 0, animated: false });
     }
   }, [isInSecondHalf]);
+  useEffect(scrollToSelection, [scrollToSelection]);
 
   return (
     <View role="tablist" style={styles.control}>
@@ -25,6 +33,7 @@ const SegmentedControl = ({ options, value, onChange }) => {
         alwaysBounceHorizontal={false}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
+        onContentSizeChange={scrollToSelection}
         contentContainerStyle={styles.segments}
       >
         {options.map((option) => {
@@ -33,6 +42,7 @@ const SegmentedControl = ({ options, value, onChange }) => {
             <Touchable
               key={option.value}
               role="tab"
+              aria-label={option.label}
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
               style={styles.target}
@@ -40,9 +50,10 @@ const SegmentedControl = ({ options, value, onChange }) => {
               <View style={[styles.segment, isSelected && styles.selectedSegment]}>
                 <AppText
                   variant="segment"
+                  align="center"
                   color={isSelected ? colors.textOnAccent : colors.textSecondary}
                 >
-                  {option.label}
+                  {shouldWrapLabels ? option.label.replace(' ', '\n') : option.label}
                 </AppText>
               </View>
             </Touchable>

@@ -28,13 +28,18 @@ export function formatDate(dateOrTimestamp) {
   return format(parseDate(dateOrTimestamp), 'MMM d, yyyy');
 }
 
+/** Formats the local time of `timestamp` as "2:14 PM". */
+export function formatTime(timestamp) {
+  return format(parseDate(timestamp), 'h:mm a');
+}
+
 export function countDaysBetween(startDate, endDate) {
   return differenceInCalendarDays(parseDate(endDate), parseDate(startDate));
 }
 
 /** Formats a date or a timestamp as "Today", "Yesterday" or "Dec 6, 2026". */
-export function formatRelativeDate(dateOrTimestamp) {
-  const elapsedDays = countDaysBetween(dateOrTimestamp, getToday());
+export function formatRelativeDate(dateOrTimestamp, today = getToday()) {
+  const elapsedDays = countDaysBetween(dateOrTimestamp, today);
   if (elapsedDays === 0) {
     return 'Today';
   }

@@ -2,7 +2,7 @@ import { convertToAmount, convertToCents, formatAmount, formatProfit } from '../
 import { formatCount, formatInteger, joinParts } from '../../utils/text';
 import { Status } from './cardModel';
 
-export const Segment = { All: 'All', ...Status };
+export const Segment = { All: 'All', ...Status, RecentActivity: 'Recent Activity' };
 
 export function filterBySegment(cards, segment) {
   return segment === Segment.All ? cards : cards.filter((card) => card.status === segment);

@@ -1,20 +1,16 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import SearchBox from '../../../components/SearchBox';
 import SegmentedControl from '../../../components/SegmentedControl';
-import { useFocusedSelector } from '../../../store/useFocusedSelector';
 import { spacing } from '../../../theme/theme';
-import { selectCurrencySymbol } from '../../settings/settingsSlice';
-import { searchCards, sortCards } from '../cardSearch';
-import { filterBySegment, formatSegmentSummary, Segment } from '../cardSegments';
-import { selectCards } from '../cardSelectors';
-import { calculateTotals } from '../cardTotals';
+import ActivityList from '../../activity/components/ActivityList';
+import { Segment } from '../cardSegments';
 import CardList from '../components/CardList';
 import EmptyCardsView from '../components/EmptyCardsView';
 import SortButton, { DEFAULT_SORT_ORDER } from '../components/SortButton';
+import { useSegmentResults } from '../useSegmentResults';
 
 const SEGMENT_OPTIONS = Object.values(Segment).map((segment) => ({
   value: segment,
@@ -22,44 +18,32 @@ const SEGMENT_OPTIONS = Object.values(Segment).map((segment) => ({
 }));
 
 const CardBrowser = ({ initialSegment, onOpenCard }) => {
-  const cards = useFocusedSelector(selectCards);
-  const currencySymbol = useSelector(selectCurrencySymbol);
   const [segment, setSegment] = useState(initialSegment);
   const [query, setQuery] = useState('');
   const [sortOrder, setSortOrder] = useState(DEFAULT_SORT_ORDER);
+  const { summary, cards, entries } = useSegmentResults({ segment, query, sortOrder });
 
-  // Sorting comes first, so that a keystroke or a segment change does not repeat it.
-  const sortedCards = useMemo(() => sortCards(cards, sortOrder), [cards, sortOrder]);
-  const matchingCards = useMemo(() => searchCards(sortedCards, query), [sortedCards, query]);
-  const totals = useMemo(() => calculateTotals(matchingCards), [matchingCards]);
-  const visibleCards = useMemo(
-    () => filterBySegment(matchingCards, segment),
-    [matchingCards, segment],
-  );
+  const isActivityShown = segment === Segment.RecentActivity;
+  const listProps = {
+    scrollResetKey: `${segment} ${sortOrder} ${query}`,
+    emptyView: <EmptyCardsView segment={segment} query={query} />,
+    onOpenCard,
+  };
 
   return (
-    <Screen
-      isScrollable={false}
-      header={
-        <ScreenHeader
-          title="Cards"
-          subtitle={formatSegmentSummary(segment, totals, currencySymbol)}
-        />
-      }
-    >
+    <Screen isScrollable={false} header={<ScreenHeader title="Cards" subtitle={summary} />}>
       <View style={styles.controls}>
         <SegmentedControl options={SEGMENT_OPTIONS} value={segment} onChange={setSegment} />
         <View style={styles.searchRow}>
           <SearchBox label="Search player or brand" onSearch={setQuery} />
-          <SortButton sortOrder={sortOrder} onChange={setSortOrder} />
+          {!isActivityShown && <SortButton sortOrder={sortOrder} onChange={setSortOrder} />}
         </View>
       </View>
-      <CardList
-        cards={visibleCards}
-        scrollResetKey={`${segment} ${sortOrder} ${query}`}
-        emptyView={<EmptyCardsView segment={segment} query={query} />}
-        onOpenCard={onOpenCard}
-      />
+      {isActivityShown ? (
+        <ActivityList entries={entries} {...listProps} />
+      ) : (
+        <CardList cards={cards} {...listProps} />
+      )}
     </Screen>
   );
 };
