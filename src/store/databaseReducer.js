@@ -1,4 +1,4 @@
-import { combineReducers } from '@reduxjs/toolkit';
+import { combineReducers, createAction } from '@reduxjs/toolkit';
 import { bulkBatchReducer } from '../features/bulkAdd/bulkBatchSlice';
 import { allocateLot } from '../features/bulkAdd/lotAllocation';
 import { createCardPages } from '../features/cards/cardPages';
@@ -15,11 +15,17 @@ const slicesReducer = combineReducers({
   bulkBatch: bulkBatchReducer,
 });
 
+/** Replaces all stored data with the payload, a result of createDatabase. */
+export const setDatabase = createAction('database/setDatabase');
+
 /**
  * Reduces all stored data. An action that changes the open lot also reprices the lot's cards, so
  * every commit stores purchase prices that add up to the lot price.
  */
 export function databaseReducer(state, action) {
+  if (setDatabase.match(action)) {
+    return action.payload;
+  }
   const nextState = slicesReducer(state, action);
   const { lot } = nextState.bulkBatch;
   if (lot === null || lot === state.bulkBatch.lot) {
@@ -34,6 +40,7 @@ export function createDatabase({ cards = [], ...slices } = {}) {
   return {
     ...slicesReducer(undefined, { type: 'database/initialize' }),
     ...slices,
-    cardPages: createCardPages(cards),
+    // Immer skips frozen values; otherwise the next action deep-freezes every card.
+    cardPages: createCardPages(cards).map(Object.freeze),
   };
 }

@@ -5,6 +5,11 @@ import { createPagedStorage } from './pagedStorage';
 
 const runMigrations = createMigrate(migrations);
 
+/** Resolves to `database`, which has the format `version`, in the current format. */
+export function migrateDatabase(database, version) {
+  return runMigrations({ ...database, _persist: { version } }, FORMAT_VERSION);
+}
+
 export function createPersistConfig(asyncStorage) {
   return {
     key: 'root',
@@ -24,7 +29,7 @@ export function createPersistConfig(asyncStorage) {
       if (storedState === undefined) {
         return undefined;
       }
-      const database = await runMigrations(storedState, FORMAT_VERSION);
+      const database = await migrateDatabase(storedState, storedState._persist.version);
       assertDatabaseShape(database);
       return database;
     },
