@@ -1,7 +1,9 @@
 import difference from 'lodash/difference';
+import noop from 'lodash/noop';
+import { mapSequentially } from '../../utils/mapSequentially';
 import { getCardsOfChangedPages, getCardsOfPages } from '../cards/cardPages';
 import { getPhotoFilePaths } from './photoPaths';
-import { deletePhoto } from './photoStorage';
+import { deletePhotos } from './photoStorage';
 
 function getPhotoPaths(cards, drafts) {
   const owners = cards.concat(Object.values(drafts).map((draft) => draft.values));
@@ -30,14 +32,14 @@ export function deleteDroppedPhotos(photoFiles, previousDatabase, database) {
   if (candidatePaths.length === 0) {
     return;
   }
-  for (const photoPath of difference(candidatePaths, getReferencedPhotoPaths(database))) {
-    deletePhoto(photoFiles, photoPath);
-  }
+  deletePhotos(photoFiles, difference(candidatePaths, getReferencedPhotoPaths(database)));
 }
 
 /** Deletes each file in the photo directory that no card or draft of `database` refers to. */
-export async function deleteUnreferencedFiles(photoFiles, database) {
+export async function deleteUnreferencedFiles(photoFiles, database, { onProgress } = {}) {
   const referencedPaths = getReferencedPhotoPaths(database).flatMap(getPhotoFilePaths);
   const unreferencedPaths = difference(await photoFiles.listFiles(), referencedPaths);
-  await Promise.allSettled(unreferencedPaths.map((path) => photoFiles.deleteFile(path)));
+  await mapSequentially(unreferencedPaths, (path) => photoFiles.deleteFile(path).catch(noop), {
+    onProgress,
+  });
 }
