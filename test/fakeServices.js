@@ -1,6 +1,10 @@
+import mapValues from 'lodash/mapValues';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { createArchive } from '../dev/services/archive';
 import { createFakeAnalytics } from './fakeAnalytics';
+import { createFakeCacheFiles } from './fakeCacheFiles';
+import { createFakeDocumentPicker } from './fakeDocumentPicker';
 import { createFakePhotoFiles } from './fakePhotoFiles';
 import { createFakeStorage } from './fakeStorage';
 
@@ -18,19 +22,22 @@ const FakeDatePicker = ({ isVisible, onSelect }) =>
 
 /** @returns {import('../src/services/ServicesContext').Services} */
 export function createFakeServices() {
+  const cacheFiles = createFakeCacheFiles();
   return {
     storage: createFakeStorage(),
     photoPicker: {
       takePhoto: jest.fn(async () => ({ status: 'picked', uri: 'file:///cache/camera.jpg' })),
       choosePhoto: jest.fn(async () => ({ status: 'picked', uri: 'file:///cache/library.png' })),
     },
-    photoFiles: createFakePhotoFiles(),
+    photoFiles: createFakePhotoFiles(cacheFiles),
+    cacheFiles,
+    archive: mapValues(createArchive(cacheFiles.files), (method) => jest.fn(method)),
     deviceStorage: {
       prepareDirectories: jest.fn(async () => {}),
-      deleteTemporaryFiles: jest.fn(async () => {}),
+      deleteTemporaryFiles: jest.fn(async () => cacheFiles.files.clear()),
       getFreeBytes: jest.fn(async () => 2 ** 33),
     },
-    documentPicker: { pickFile: jest.fn(async () => null), readText: jest.fn() },
+    documentPicker: createFakeDocumentPicker(cacheFiles),
     fileSharing: { shareTextFile: jest.fn(async () => {}) },
     analytics: createFakeAnalytics(),
     systemSettings: { open: jest.fn(async () => {}) },

@@ -1,6 +1,8 @@
 import { createAnalytics } from '../../src/services/analytics';
+import { createArchive } from './archive';
+import { createCacheFiles } from './cacheFiles';
 import DatePicker from './DatePicker';
-import { documentPicker } from './documentPicker';
+import { createDocumentPicker } from './documentPicker';
 import { fileSharing } from './fileSharing';
 import { openPhotoFiles } from './photoFiles';
 import { createPhotoPicker } from './photoPicker';
@@ -14,19 +16,22 @@ import { injectStorageFault, openStorage } from './storage';
  */
 export async function createBrowserServices({ seed, camera, storage, insets }) {
   const photoPicker = createPhotoPicker(camera);
+  const cache = new Map();
   return {
     storage: injectStorageFault(openStorage(seed), storage),
     photoPicker,
-    photoFiles: await openPhotoFiles(seed),
+    photoFiles: await openPhotoFiles(seed, cache),
+    cacheFiles: createCacheFiles(cache),
+    archive: createArchive(cache),
     deviceStorage: {
       prepareDirectories: async () => {},
-      deleteTemporaryFiles: async () => {},
+      deleteTemporaryFiles: async () => cache.clear(),
       async getFreeBytes() {
         const { quota, usage } = await navigator.storage.estimate();
         return quota - usage;
       },
     },
-    documentPicker,
+    documentPicker: createDocumentPicker(cache),
     fileSharing,
     analytics: createAnalytics(null),
     // A browser has no Settings app, so opening it stands for granting camera access there.

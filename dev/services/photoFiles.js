@@ -1,4 +1,6 @@
-import { del, entries, set } from 'idb-keyval';
+import { del, entries, get, set, values } from 'idb-keyval';
+import sumBy from 'lodash/sumBy';
+import { readBytes } from './cacheFiles';
 import { openObjectStore } from './objectStore';
 
 async function resizeToJpeg(sourceUri, maxEdge) {
@@ -15,19 +17,22 @@ async function resizeToJpeg(sourceUri, maxEdge) {
   return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 });
 }
 
-/** Implements the PhotoFiles service with blobs in IndexedDB. */
-export async function openPhotoFiles(seed) {
+/** Implements the PhotoFiles service with blobs in IndexedDB. `cache` is that of createCacheFiles. */
+export async function openPhotoFiles(seed, cache) {
   const objectStore = openObjectStore('photos', seed);
   const storedEntries = await entries(objectStore);
   const urisByPath = new Map(
     storedEntries.map(([path, blob]) => [path, URL.createObjectURL(blob)]),
   );
 
+  async function writeBlob(path, blob) {
+    await set(path, blob, objectStore);
+    urisByPath.set(path, URL.createObjectURL(blob));
+  }
+
   return {
     async writeResizedJpeg(sourceUri, path, maxEdge) {
-      const blob = await resizeToJpeg(sourceUri, maxEdge);
-      await set(path, blob, objectStore);
-      urisByPath.set(path, URL.createObjectURL(blob));
+      await writeBlob(path, await resizeToJpeg(sourceUri, maxEdge));
     },
     getUri: (path) => urisByPath.get(path),
     hasFile: async (path) => urisByPath.has(path),
@@ -36,5 +41,13 @@ export async function openPhotoFiles(seed) {
       urisByPath.delete(path);
     },
     listFiles: async () => [...urisByPath.keys()],
+    getTotalBytes: async () => sumBy(await values(objectStore), 'size'),
+    async copyToCache(path, cachePath) {
+      cache.set(cachePath, await readBytes(await get(path, objectStore)));
+    },
+    async moveFromCache(cachePath, path) {
+      await writeBlob(path, new Blob([cache.get(cachePath)], { type: 'image/jpeg' }));
+      cache.delete(cachePath);
+    },
   };
 }

@@ -7,6 +7,8 @@ import { createContext, useContext } from 'react';
  * @property {object} storage AsyncStorage: getItem, getAllKeys and an atomic setMany.
  * @property {PhotoPicker} photoPicker
  * @property {PhotoFiles} photoFiles
+ * @property {CacheFiles} cacheFiles
+ * @property {Archive} archive
  * @property {DeviceStorage} deviceStorage
  * @property {DocumentPicker} documentPicker
  * @property {{ shareTextFile: (file: object) => Promise<void> }} fileSharing Opens the share sheet.
@@ -29,10 +31,30 @@ import { createContext, useContext } from 'react';
  * @property {(path: string) => Promise<boolean>} hasFile
  * @property {(path: string) => Promise<void>} deleteFile Resolves if the file is missing.
  * @property {() => Promise<string[]>} listFiles
+ * @property {() => Promise<number>} getTotalBytes
+ * @property {(path: string, cachePath: string) => Promise<void>} copyToCache
+ * @property {(cachePath: string, path: string) => Promise<void>} moveFromCache
+ *
+ * @typedef {object} CacheFiles Every `cachePath` is relative to the cache directory. A file's
+ *   directory must exist before the file is written.
+ * @property {(cachePath: string) => Promise<void>} createDirectory Also creates its parents.
+ * @property {(cachePath: string, text: string) => Promise<void>} writeText
+ * @property {(cachePath: string) => Promise<string>} readText
+ * @property {(cachePath: string) => Promise<void>} deleteEntry Deletes a file or a whole directory.
+ *
+ * @typedef {object} Archive Paths are cache paths, and `options` are those of mapInBatches.
+ * @property {(directory: string, zipPath: string, options: object) => Promise<void>} createZip
+ * @property {(zipPath: string) => Promise<{ path: string, size: number }[]>} listEntries `size` is
+ *   the uncompressed size in bytes.
+ * @property {(zipPath: string, directory: string, options: object) => Promise<void>} extractZip
  *
  * @typedef {object} DocumentPicker
  * @property {() => Promise<PickedFile | null>} pickFile Resolves to null when cancelled.
  * @property {(file: PickedFile) => Promise<string>} readText Invalid UTF-8 becomes U+FFFD.
+ * @property {(file: PickedFile, cachePath: string) => Promise<void>} copyToCache A PickedFile can
+ *   be read or copied only once.
+ * @property {(cachePath: string, mimeType: string) => Promise<boolean>} saveFile Saves a copy where
+ *   the user chooses. Resolves to false when cancelled.
  *
  * @typedef {{ name: string | null, size: number | null, uri: string }} PickedFile
  *

@@ -16,12 +16,14 @@ const EXCLUDED_FROM_ICLOUD = { NSURLIsExcludedFromBackupKey: true };
 
 // The pickers, the resizer and the app name each temporary file or directory with a UUID.
 const TEMPORARY_NAME = /^(rn_image_picker_lib_temp_)?[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/i;
+// iOS copies each picked document into this directory.
+const PICKER_INBOX_NAME = `${BUNDLE_ID}-Inbox`;
+
+const isTemporaryEntry = ({ name }) => TEMPORARY_NAME.test(name) || name === PICKER_INBOX_NAME;
 
 async function deleteTemporaryEntries(directoryPath) {
   const entries = await readDir(directoryPath);
-  await Promise.all(
-    entries.filter(({ name }) => TEMPORARY_NAME.test(name)).map(({ path }) => unlink(path)),
-  );
+  await Promise.all(entries.filter(isTemporaryEntry).map(({ path }) => unlink(path)));
 }
 
 export const deviceStorage = {

@@ -30,7 +30,7 @@ test('excludes the photos and the database from iCloud backup', async () => {
 test("deletes picker copies and leaves the system's cache entries", async () => {
   const namesByDirectory = {
     '/Caches': [`rn_image_picker_lib_temp_${UUID}.jpg`, 'http-cache'],
-    '/tmp': [`${UUID}.png`],
+    '/tmp': [`${UUID}.png`, 'com.flipsleeve.app-Inbox'],
   };
   readDir.mockImplementation(async (directory) =>
     namesByDirectory[directory].map((name) => ({ name, path: `${directory}/${name}` })),
@@ -41,5 +41,6 @@ test("deletes picker copies and leaves the system's cache entries", async () => 
   expect(unlink.mock.calls.flat()).toEqual([
     `/Caches/rn_image_picker_lib_temp_${UUID}.jpg`,
     `/tmp/${UUID}.png`,
+    '/tmp/com.flipsleeve.app-Inbox',
   ]);
 });

@@ -3,6 +3,8 @@ import { Linking } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { analyticsUrl } from '../../../app.json';
 import { createAnalytics } from '../analytics';
+import { archive } from './archive';
+import { cacheFiles } from './cacheFiles';
 import DatePicker from './DatePicker';
 import { deviceStorage } from './deviceStorage';
 import { documentPicker } from './documentPicker';
@@ -16,6 +18,8 @@ export const nativeServices = {
   storage: createAsyncStorage('flipsleeve'),
   photoPicker,
   photoFiles,
+  cacheFiles,
+  archive,
   deviceStorage,
   documentPicker,
   fileSharing,

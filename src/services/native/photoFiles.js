@@ -1,12 +1,16 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import {
+  copyFile,
   DocumentDirectoryPath,
   exists,
   moveFile,
+  readDir,
   readdir,
   unlink,
 } from '@dr.pogodin/react-native-fs';
+import sumBy from 'lodash/sumBy';
 import { PHOTO_DIRECTORY } from '../../features/photos/photoPaths';
+import { getAbsoluteCachePath } from './cacheFiles';
 
 const JPEG_QUALITY = 85;
 const ROTATION_DEGREES = 0;
@@ -47,4 +51,12 @@ export const photoFiles = {
     const fileNames = await readdir(getAbsolutePath(PHOTO_DIRECTORY));
     return fileNames.map((fileName) => `${PHOTO_DIRECTORY}/${fileName}`);
   },
+
+  getTotalBytes: async () => sumBy(await readDir(getAbsolutePath(PHOTO_DIRECTORY)), 'size'),
+
+  copyToCache: (path, cachePath) =>
+    copyFile(getAbsolutePath(path), getAbsoluteCachePath(cachePath)),
+
+  moveFromCache: (cachePath, path) =>
+    moveFile(getAbsoluteCachePath(cachePath), getAbsolutePath(path)),
 };

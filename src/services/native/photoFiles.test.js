@@ -5,8 +5,11 @@ jest.mock('@bam.tech/react-native-image-resizer', () => ({
   createResizedImage: jest.fn(async () => ({ path: '/cache/resized.JPEG' })),
 }));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/Caches',
+  copyFile: jest.fn(),
   exists: jest.fn(),
   moveFile: jest.fn(),
+  readDir: jest.fn(),
   readdir: jest.fn(),
   unlink: jest.fn(),
 }));
@@ -54,6 +57,30 @@ test('does not unlink a missing file', async () => {
   await photoFiles.deleteFile('photos/a.jpg');
 
   expect(fileSystem.unlink).not.toHaveBeenCalled();
+});
+
+test('sums the sizes of the photo files', async () => {
+  fileSystem.readDir.mockResolvedValue([{ size: 300 }, { size: 20 }]);
+
+  expect(await photoFiles.getTotalBytes()).toBe(320);
+});
+
+test('copies a photo into the cache directory', async () => {
+  await photoFiles.copyToCache('photos/a.jpg', 'work/a.jpg');
+
+  expect(fileSystem.copyFile).toHaveBeenCalledWith(
+    '/container-1/Documents/photos/a.jpg',
+    '/Caches/work/a.jpg',
+  );
+});
+
+test('moves a photo out of the cache directory', async () => {
+  await photoFiles.moveFromCache('work/a.jpg', 'photos/b.jpg');
+
+  expect(fileSystem.moveFile).toHaveBeenCalledWith(
+    '/Caches/work/a.jpg',
+    '/container-1/Documents/photos/b.jpg',
+  );
 });
 
 describe('after the documents path changes', () => {
