@@ -1,5 +1,6 @@
 import noop from 'lodash/noop';
 import { openStore } from '../../store/openStore';
+import { trackCommit } from '../analytics/trackCommit';
 import { deleteDroppedPhotos, deleteUnreferencedFiles } from '../photos/photoCleanup';
 
 /**
@@ -7,10 +8,11 @@ import { deleteDroppedPhotos, deleteUnreferencedFiles } from '../photos/photoCle
  * Rejects without touching any file if the stored data cannot be loaded.
  */
 export async function openCollection(services) {
-  const { deviceStorage, photoFiles } = services;
+  const { analytics, deviceStorage, photoFiles } = services;
 
-  function runCommitEffects({ previousDatabase, database }) {
-    deleteDroppedPhotos(photoFiles, previousDatabase, database);
+  function runCommitEffects(commit) {
+    deleteDroppedPhotos(photoFiles, commit.previousDatabase, commit.database);
+    trackCommit(analytics, commit);
   }
 
   const store = await openStore(services, runCommitEffects);
