@@ -1,7 +1,7 @@
 import { getToday } from '../../utils/dates';
 import { formatCardsCsv } from './cardsCsv';
 
-export const CARDS_PER_CHUNK = 200;
+const CARDS_PER_CHUNK = 200;
 
 function* generateTextChunks(cards, onProgress) {
   yield formatCardsCsv(cards.slice(0, CARDS_PER_CHUNK));

@@ -3,20 +3,18 @@ import { useState } from 'react';
 import { useToast } from '../../components/ToastContext';
 import { useThrottledPress } from '../../hooks/useThrottledPress';
 import { useServices } from '../../services/ServicesContext';
-import { useFocusedSelector } from '../../store/useFocusedSelector';
-import { selectCards } from '../cards/cardSelectors';
 import { createCsvFile } from './csvFile';
 
 /**
- * Returns `exportCards()`, which writes the file and opens the share sheet, and the state of that
- * export. `progressFraction` is null unless a file of several chunks is being exported.
+ * Returns `exportCards()`, which writes `cards` to a file and opens the share sheet, and
+ * `progressFraction`, which is null unless a file of several chunks is being exported.
+ *
+ * @param {(isExporting: boolean) => void} onExportingChange
  */
-export function useCsvExport() {
+export function useCsvExport(cards, onExportingChange) {
   const navigation = useNavigation();
   const { fileSharing } = useServices();
   const { showSuccess, showError } = useToast();
-  const cards = useFocusedSelector(selectCards);
-  const [isExporting, setIsExporting] = useState(false);
   const [progressFraction, setProgressFraction] = useState(null);
 
   function reportProgress(fraction) {
@@ -28,7 +26,7 @@ export function useCsvExport() {
   }
 
   async function exportCards() {
-    setIsExporting(true);
+    onExportingChange(true);
     if (cards.length === 0) {
       showSuccess('No cards yet', 'The file has only the column names.');
     }
@@ -41,15 +39,10 @@ export function useCsvExport() {
         showError('Export stopped', 'Stay on Settings until the file is ready.');
       }
     } finally {
-      setIsExporting(false);
+      onExportingChange(false);
       setProgressFraction(null);
     }
   }
 
-  return {
-    cardCount: cards.length,
-    isExporting,
-    progressFraction,
-    exportCards: useThrottledPress(exportCards),
-  };
+  return { progressFraction, exportCards: useThrottledPress(exportCards) };
 }

@@ -1,6 +1,7 @@
-import { appendFile, CachesDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
+import { appendFile } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import { v4 as createUuid } from 'uuid';
+import { cacheFiles, getAbsoluteCachePath } from './cacheFiles';
 
 export const fileSharing = {
   /**
@@ -12,9 +13,9 @@ export const fileSharing = {
   async shareTextFile({ fileName, mimeType, textChunks }) {
     // The cache is the only private directory that react-native-share's Android provider serves.
     // The receiving app may read the file late, so it stays until deleteTemporaryFiles runs.
-    const directoryPath = `${CachesDirectoryPath}/${createUuid()}`;
-    const filePath = `${directoryPath}/${fileName}`;
-    await mkdir(directoryPath);
+    const directoryName = createUuid();
+    const filePath = getAbsoluteCachePath(`${directoryName}/${fileName}`);
+    await cacheFiles.createDirectory(directoryName);
     // react-native-fs base64-encodes each argument synchronously on the JavaScript thread.
     for (const textChunk of textChunks) {
       await appendFile(filePath, textChunk, 'utf8');

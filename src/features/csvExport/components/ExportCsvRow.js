@@ -1,13 +1,16 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import ListRow from '../../../components/ListRow';
 import ProgressBar from '../../../components/ProgressBar';
+import { useFocusedSelector } from '../../../store/useFocusedSelector';
 import { colors, spacing } from '../../../theme/theme';
 import { formatCount } from '../../../utils/text';
+import { selectCards } from '../../cards/cardSelectors';
+import { useCsvExport } from '../useCsvExport';
 
-/** The Settings row for `csvExport`, the result of useCsvExport. */
-const ExportCsvRow = ({ csvExport }) => {
-  const { cardCount, isExporting, progressFraction, exportCards } = csvExport;
-  const cardCountText = formatCount(cardCount, 'card');
+const ExportCsvRow = ({ isExporting, onExportingChange }) => {
+  const cards = useFocusedSelector(selectCards);
+  const { progressFraction, exportCards } = useCsvExport(cards, onExportingChange);
+  const cardCountText = formatCount(cards.length, 'card');
 
   return (
     <>
@@ -15,7 +18,7 @@ const ExportCsvRow = ({ csvExport }) => {
         icon="export-variant"
         title="Export CSV"
         subtitle={
-          cardCount === 0 ? 'No cards to export yet' : `${cardCountText}, for taxes or insurance`
+          cards.length === 0 ? 'No cards to export yet' : `${cardCountText}, for taxes or insurance`
         }
         trailing={isExporting && <ActivityIndicator aria-hidden color={colors.accent} />}
         hasChevron={!isExporting}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { displayName, version } from '../../../../app.json';
@@ -11,7 +12,6 @@ import { colors, spacing } from '../../../theme/theme';
 import { formatDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/text';
 import ExportCsvRow from '../../csvExport/components/ExportCsvRow';
-import { useCsvExport } from '../../csvExport/useCsvExport';
 import { selectActiveFeeProfiles } from '../../feeProfiles/feeProfilesSlice';
 import AnalyticsRow from '../components/AnalyticsRow';
 import CurrencyRow from '../components/CurrencyRow';
@@ -20,7 +20,7 @@ import { selectSettings } from '../settingsSlice';
 const SettingsScreen = ({ navigation }) => {
   const activeProfiles = useSelector(selectActiveFeeProfiles);
   const { lastBackupAt } = useSelector(selectSettings);
-  const csvExport = useCsvExport();
+  const [isExporting, setIsExporting] = useState(false);
 
   return (
     <Screen header={<ScreenHeader title="Settings" />}>
@@ -33,12 +33,12 @@ const SettingsScreen = ({ navigation }) => {
           onPress={() => navigation.navigate('FeeProfiles')}
         />
         {/* iOS would present the share sheet on the currency sheet and dismiss both together. */}
-        <CurrencyRow isDisabled={csvExport.isExporting} />
+        <CurrencyRow isDisabled={isExporting} />
       </ListPanel>
 
       <SectionHeader title="Your data" />
       <ListPanel>
-        <ExportCsvRow csvExport={csvExport} />
+        <ExportCsvRow isExporting={isExporting} onExportingChange={setIsExporting} />
         <ListRow
           icon="file-import-outline"
           title="Import CSV"
