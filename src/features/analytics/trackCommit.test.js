@@ -1,7 +1,7 @@
 import { buildCardFields, buildSaleTerms } from '../../../test/builders';
-import { createFakeAnalytics } from '../../../test/fakeAnalytics';
 import { failWrites } from '../../../test/fakeStorage';
 import { createSeededServices } from '../../../test/storedData';
+import { createDatabase, setDatabase } from '../../store/databaseReducer';
 import { setLotPrice } from '../bulkAdd/bulkBatchSlice';
 import {
   addCard,
@@ -15,7 +15,6 @@ import {
 } from '../cards/cardsSlice';
 import { updateSettings } from '../settings/settingsSlice';
 import { openCollection } from '../startup/openCollection';
-import { trackCommit } from './trackCommit';
 
 async function openWithSettings(settings) {
   const services = await createSeededServices({ settings });
@@ -87,21 +86,20 @@ test('does not track an action whose write fails', async () => {
 });
 
 test.each([
-  [true, false, 1],
-  [true, true, 0],
-  [false, true, 0],
-  [false, false, 0],
-])(
-  'any commit that takes analyticsEnabled from %s to %s clears the queue %i times',
-  (wasEnabled, isEnabled, expectedCallCount) => {
-    const analytics = createFakeAnalytics();
+  ['updateSettings', updateSettings({ analyticsEnabled: false })],
+  ['setDatabase', setDatabase(createDatabase())],
+])('empties the queue when %s disables analytics', async (actionName, action) => {
+  const { analytics, store } = await openWithSettings({ analyticsEnabled: true });
 
-    trackCommit(analytics, {
-      action: { type: 'test/anyAction' },
-      previousDatabase: { settings: { analyticsEnabled: wasEnabled } },
-      database: { settings: { analyticsEnabled: isEnabled } },
-    });
+  await store.dispatch(action);
 
-    expect(analytics.clearQueue).toHaveBeenCalledTimes(expectedCallCount);
-  },
-);
+  expect(analytics.clearQueue).toHaveBeenCalledTimes(1);
+});
+
+test('keeps the queue while analytics stays enabled', async () => {
+  const { analytics, store } = await openWithSettings({ analyticsEnabled: true });
+
+  await dispatchTrackedActions(store);
+
+  expect(analytics.clearQueue).not.toHaveBeenCalled();
+});
