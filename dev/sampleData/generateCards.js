@@ -68,14 +68,20 @@ export function applySampleSale(card, { salePrice, profile, soldAt }) {
   });
 }
 
-/** Generates `cardCount` cards bought over the last six months: 40% Sold and 20% Listed. */
-export function generateCards(cardCount, seed = 2027) {
+/**
+ * Generates `cardCount` cards bought in the six months before the Date `endDate`: 40% Sold and 20%
+ * Listed. `salePriceFactor` multiplies every sale price.
+ */
+export function generateCards(
+  cardCount,
+  seed = 2027,
+  { endDate = new Date(), salePriceFactor = 1 } = {},
+) {
   const getRandom = createRandomGenerator(seed);
-  const now = Date.now();
 
   return times(cardCount, (index) => {
     const ageMs = (HISTORY_MS * (cardCount - index - 0.9)) / cardCount;
-    const purchasedAt = new Date(now - ageMs);
+    const purchasedAt = new Date(endDate.getTime() - ageMs);
     const holdingMs = Math.min(ageMs, MAX_HOLDING_MS) * getRandom();
     const card = createCard(generateFields(purchasedAt, getRandom), purchasedAt.toISOString());
 
@@ -86,7 +92,9 @@ export function generateCards(cardCount, seed = 2027) {
     }
     if (isSold) {
       applySampleSale(card, {
-        salePrice: roundToHalf(Number(card.purchasePrice) * (0.7 + getRandom() * 1.8)),
+        salePrice: roundToHalf(
+          Number(card.purchasePrice) * (0.7 + getRandom() * 1.8) * salePriceFactor,
+        ),
         profile: pickRandom(BUILT_IN_PROFILES, getRandom),
         soldAt: new Date(purchasedAt.getTime() + holdingMs),
       });

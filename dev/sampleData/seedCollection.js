@@ -3,11 +3,25 @@ import { createDatabase } from '../../src/store/databaseReducer';
 import { replaceDatabase } from '../../src/store/replaceDatabase';
 import { openPhotoFiles } from '../services/photoFiles';
 import { openStorage } from '../services/storage';
+import {
+  generateCardsWithNetLoss,
+  generateCardsWithOldSales,
+  generateCardsWithOneSale,
+  generateUnsoldCards,
+} from './dashboardScenarios';
 import { drawCardArt } from './drawCardArt';
 import { generateCards } from './generateCards';
 import { generateExtremeCards } from './generateExtremeCards';
 
 const SAMPLE_CARD_COUNT = 40;
+
+const GENERATORS_BY_SEED = {
+  extreme: generateExtremeCards,
+  unsold: generateUnsoldCards,
+  'one-sale': generateCardsWithOneSale,
+  'net-loss': generateCardsWithNetLoss,
+  'old-sales': generateCardsWithOldSales,
+};
 
 async function generateSampleCards(photoFiles) {
   const cards = generateCards(SAMPLE_CARD_COUNT);
@@ -24,10 +38,10 @@ async function generateSeedCards(seed) {
   if (seed === 'sample') {
     return generateSampleCards(await openPhotoFiles(seed));
   }
-  return seed === 'extreme' ? generateExtremeCards() : generateCards(Number(seed));
+  return GENERATORS_BY_SEED[seed]?.() ?? generateCards(Number(seed));
 }
 
-/** Fills the database of `seed` ('sample', 'extreme' or a card count) on its first use. */
+/** Fills the database of `seed` ('sample', a key of GENERATORS_BY_SEED or a card count) if empty. */
 export async function seedCollection(seed) {
   const storage = openStorage(seed);
   if ((await storage.getAllKeys()).length === 0) {

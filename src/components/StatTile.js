@@ -1,14 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, spacing, surfaces } from '../theme/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
+/** Returns the content width of a tile in a row of two. */
+function useHalfRowContentWidth() {
+  const { width } = useWindowDimensions();
+  const tileWidth = (width - 2 * spacing.gutter - spacing.stack) / 2;
+  return Math.floor(tileWidth) - 2 * (spacing.panel + surfaces.panel.borderWidth);
+}
+
 /** A labelled figure. With `onPress` it is a button. */
 const StatTile = ({ label, value, valueColor, onPress }) => {
   const Container = onPress ? Touchable : View;
+  // A longer label wraps. Without this limit it would push its tile to a new line of the TileRow.
+  const maxWidth = useHalfRowContentWidth();
+
   return (
     <Container accessible aria-label={`${label}, ${value}`} onPress={onPress} style={styles.tile}>
-      <AppText variant="caption" color={colors.textSecondary}>
+      <AppText variant="caption" color={colors.textSecondary} style={{ maxWidth }}>
         {label}
       </AppText>
       <AppText variant="value" color={valueColor}>
@@ -24,7 +34,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'space-between',
     paddingHorizontal: spacing.panel,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.stack,
   },
 });
 

@@ -1,9 +1,12 @@
 // A date is a local calendar day, "YYYY-MM-DD". A timestamp is an ISO 8601 instant in UTC.
+// A month is "YYYY-MM".
 // `new Date(date)` parses a date as UTC and shifts the day in other time zones; use parseDate.
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+import { subMonths } from 'date-fns/subMonths';
+import rangeRight from 'lodash/rangeRight';
 
 /** Returns the Date for a date (at local midnight) or a timestamp. */
 export function parseDate(dateOrTimestamp) {
@@ -44,4 +47,32 @@ export function formatRelativeDate(dateOrTimestamp, today = getToday()) {
     return 'Today';
   }
   return elapsedDays === 1 ? 'Yesterday' : formatDate(dateOrTimestamp);
+}
+
+/** Formats `timestamp` as a time if it is on the date `today`, and as a relative date otherwise. */
+export function formatTimeOrDate(timestamp, today) {
+  return countDaysBetween(timestamp, today) === 0
+    ? formatTime(timestamp)
+    : formatRelativeDate(timestamp, today);
+}
+
+export function getMonthOfDate(date) {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+/** Returns the `monthCount` months that end with the month of `date`, oldest first. */
+export function listRecentMonths(date, monthCount) {
+  return rangeRight(monthCount).map((offset) =>
+    getMonthOfDate(formatIsoDate(subMonths(parseDate(date), offset))),
+  );
+}
+
+/** Formats "2026-12" as "December 2026". */
+export function formatMonth(month) {
+  return format(parseISO(month), 'MMMM yyyy');
+}
+
+/** Formats "2026-12" as "Dec". */
+export function formatShortMonth(month) {
+  return format(parseISO(month), 'MMM');
 }

@@ -1,4 +1,4 @@
-import { getProfitColor } from '../../theme/theme';
+import { colors, getProfitColor } from '../../theme/theme';
 import { formatAmount, formatProfit } from '../../utils/money';
 import { formatCount } from '../../utils/text';
 import { EventType } from '../cards/cardModel';
@@ -14,7 +14,7 @@ export function formatActivitySummary(entryCount) {
 function describeSoldEvent({ event, card }, currencySymbol) {
   // Only a reversal can follow a Sold event, so `card.sale` belongs to the last event alone.
   if (event !== card.events.at(-1)) {
-    return { description: 'Sold, then undone' };
+    return { description: 'Sold, then undone', iconColor: colors.textSecondary };
   }
   return {
     description: `Sold on ${card.sale.platformNameAtSale}`,
@@ -23,7 +23,7 @@ function describeSoldEvent({ event, card }, currencySymbol) {
   };
 }
 
-/** Returns `{ description, amountText?, amountColor? }` for an ActivityEntry. */
+/** Returns `{ description, amountText?, amountColor?, iconColor? }` for an ActivityEntry. */
 export function describeEntry({ event, card }, currencySymbol) {
   const description = EVENT_APPEARANCE[event.type].label;
   switch (event.type) {

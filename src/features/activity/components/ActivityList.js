@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import ListPanel from '../../../components/ListPanel';
 import SearchResultList from '../../../components/SearchResultList';
 import SectionHeader from '../../../components/SectionHeader';
 import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme/theme';
 import { formatRelativeDate, formatTime } from '../../../utils/dates';
 import { groupEntriesByDay } from '../recentActivity';
-import ActivityRow from './ActivityRow';
+import ActivityPanel from './ActivityPanel';
 
 /** The ActivityEntry list `entries`, with one heading and one panel per day. */
 const ActivityList = ({ entries, scrollResetKey, emptyView, onOpenCard }) => {
@@ -15,17 +14,7 @@ const ActivityList = ({ entries, scrollResetKey, emptyView, onOpenCard }) => {
   const renderDay = ({ item: day }) => (
     <View style={styles.day}>
       <SectionHeader title={formatRelativeDate(day.date, today)} />
-      <ListPanel>
-        {day.entries.map(({ event, card }) => (
-          <ActivityRow
-            key={event.id}
-            event={event}
-            card={card}
-            timestampText={formatTime(event.at)}
-            onOpenCard={onOpenCard}
-          />
-        ))}
-      </ListPanel>
+      <ActivityPanel entries={day.entries} formatTimestamp={formatTime} onOpenCard={onOpenCard} />
     </View>
   );
 

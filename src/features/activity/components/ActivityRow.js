@@ -11,13 +11,16 @@ import { EVENT_APPEARANCE } from '../eventAppearance';
 const ActivityRow = ({ event, card, timestampText, onOpenCard }) => {
   const currencySymbol = useSelector(selectCurrencySymbol);
   const { icon, color } = EVENT_APPEARANCE[event.type];
-  const { description, amountText, amountColor } = describeEntry({ event, card }, currencySymbol);
+  const { description, amountText, amountColor, iconColor } = describeEntry(
+    { event, card },
+    currencySymbol,
+  );
   const labelParts = [card.playerName, description, amountText, timestampText];
 
   return (
     <ListRow
       icon={icon}
-      iconColor={color}
+      iconColor={iconColor ?? color}
       title={card.playerName}
       subtitle={description}
       numberOfLines={1}
