@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 import { useServices } from '../../services/ServicesContext';
+import { NewerFormatError } from '../../store/formatVersion';
 import { openCollection } from './openCollection';
 import LoadingScreen from './screens/LoadingScreen';
 import RecoveryScreen from './screens/RecoveryScreen';
@@ -10,13 +11,27 @@ const StoreGate = ({ children }) => {
   const services = useServices();
   const [attemptNumber, setAttemptNumber] = useState(1);
   const [result, setResult] = useState(null);
+  // Never reset, so that a later read error does not offer to overwrite newer data.
+  const [isNewerFormat, setIsNewerFormat] = useState(false);
 
   useEffect(() => {
     openCollection(services).then(
       (store) => setResult({ attemptNumber, store }),
-      (error) => setResult({ attemptNumber, error }),
+      (error) => {
+        if (error instanceof NewerFormatError) {
+          setIsNewerFormat(true);
+        }
+        setResult({ attemptNumber, store: null });
+      },
     );
   }, [services, attemptNumber]);
+
+  const retryLoad = () => setAttemptNumber((number) => number + 1);
+
+  function loadReplacedData() {
+    setResult(null);
+    retryLoad();
+  }
 
   if (result === null) {
     return <LoadingScreen />;
@@ -24,9 +39,11 @@ const StoreGate = ({ children }) => {
   if (!result.store) {
     return (
       <RecoveryScreen
-        error={result.error}
+        isNewerFormat={isNewerFormat}
+        hasRetryFailed={result.attemptNumber > 1}
         isRetrying={result.attemptNumber < attemptNumber}
-        onRetry={() => setAttemptNumber(attemptNumber + 1)}
+        onRetry={retryLoad}
+        onReplaced={loadReplacedData}
       />
     );
   }
