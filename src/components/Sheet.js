@@ -1,21 +1,44 @@
+import { createContext, useContext, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../theme/theme';
 import AppModal from './AppModal';
 
+const DismissHandlerContext = createContext(null);
+
+/** Calls `onDismiss`, instead of the Sheet's `onClose`, on a backdrop tap or the system's back. */
+export function useSheetDismissHandler(onDismiss) {
+  useImperativeHandle(useContext(DismissHandlerContext), () => onDismiss);
+}
+
 /**
  * A bottom sheet, with the props of AppModal. Its child renders a SheetLayout; a child that holds
  * form state gets new state each time the sheet opens.
  */
-const Sheet = ({ children, ...modalProps }) => {
+const Sheet = ({ isVisible, onClose, children, ...modalProps }) => {
   const insets = useSafeAreaInsets();
+  const dismissHandlerRef = useRef(null);
+
+  function dismissSheet() {
+    const onDismiss = dismissHandlerRef.current ?? onClose;
+    if (isVisible) {
+      onDismiss();
+    }
+  }
+
   return (
-    <AppModal animation="slide" contentStyle={styles.container} {...modalProps}>
+    <AppModal
+      animation="slide"
+      isVisible={isVisible}
+      onClose={dismissSheet}
+      contentStyle={styles.container}
+      {...modalProps}
+    >
       <View
-        onAccessibilityEscape={modalProps.onClose}
-        style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        onAccessibilityEscape={dismissSheet}
+        style={[styles.sheet, { paddingBottom: insets.bottom }, !isVisible && styles.closingSheet]}
       >
-        {children}
+        <DismissHandlerContext value={dismissHandlerRef}>{children}</DismissHandlerContext>
       </View>
     </AppModal>
   );
@@ -34,6 +57,8 @@ const styles = StyleSheet.create({
     marginHorizontal: -1,
     marginTop: spacing.xs,
   },
+  // A tap during the exit animation would repeat the action that closed the sheet.
+  closingSheet: { pointerEvents: 'none' },
 });
 
 export default Sheet;
