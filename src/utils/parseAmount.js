@@ -14,6 +14,8 @@ const NUMBER_PATTERNS = {
   '.': /^(\d*|[1-9]\d{0,2}(?:[,'’\s]\d{3})+)(?:\.(\d*))?$/,
   ',': /^(\d*|[1-9]\d{0,2}(?:[.'’\s]\d{3})+)(?:,(\d*))?$/,
 };
+const NEGATIVE_ERROR = { errorCode: 'negative', error: "Can't be negative. Enter 0 or more." };
+const PERCENT_DECIMAL_PLACES = 3;
 
 /** Returns `text` as a Decimal, or null if it is not a number written with `decimalSeparator`. */
 function parseDecimal(text, decimalSeparator) {
@@ -37,7 +39,7 @@ function parseDecimal(text, decimalSeparator) {
 export function parseAmount(text, { decimalSeparator, maxAmount = MAX_AMOUNT } = {}) {
   const numberText = text.trim().replace(CURRENCY_AFFIX, '');
   if (NEGATIVE_NUMBER.test(numberText)) {
-    return { errorCode: 'negative', error: "Can't be negative. Enter 0 or more." };
+    return NEGATIVE_ERROR;
   }
 
   const isAmbiguous = AMBIGUOUS_NUMBER.test(numberText);
@@ -62,4 +64,27 @@ export function parseAmount(text, { decimalSeparator, maxAmount = MAX_AMOUNT } =
     return { errorCode: 'tooLarge', error: `Enter ${formatInteger(maxAmount)} or less.` };
   }
   return { value };
+}
+
+/**
+ * Parses a percentage with an optional percent sign and either separator. A percentage has no
+ * thousands, so "2,125" is 2.125.
+ *
+ * @returns {{ value: string } | { error: string, errorCode: string }} `value` is rounded half-up
+ *   to three places and has no trailing zeros.
+ */
+export function parsePercent(text, maxPercent) {
+  const numberText = text.trim().replace(/^%\s*|\s*%$/, '');
+  if (NEGATIVE_NUMBER.test(numberText)) {
+    return NEGATIVE_ERROR;
+  }
+
+  const number = parseDecimal(numberText.replace(',', '.'), '.');
+  if (number === null) {
+    return { errorCode: 'invalid', error: "That isn't a percent. Use digits, like 13.25." };
+  }
+  if (number.greaterThan(maxPercent)) {
+    return { errorCode: 'tooLarge', error: `Enter ${maxPercent} or less.` };
+  }
+  return { value: number.toDecimalPlaces(PERCENT_DECIMAL_PLACES, Decimal.ROUND_HALF_UP).toFixed() };
 }

@@ -1,4 +1,4 @@
-import { parseAmount } from './parseAmount';
+import { parseAmount, parsePercent } from './parseAmount';
 
 test.each([
   ['12.5', '12.50'],
@@ -51,4 +51,29 @@ test.each([
   [',', '1.23'],
 ])('reads "1,234" with the decimal separator "%s" as %s', (decimalSeparator, expected) => {
   expect(parseAmount('1,234', { decimalSeparator })).toEqual({ value: expected });
+});
+
+test.each([
+  ['13,25', '13.25'],
+  ['13.25%', '13.25'],
+  [' 13.250 % ', '13.25'],
+  ['2,125', '2.125'],
+  ['2.1255', '2.126'],
+  ['.5', '0.5'],
+  ['0', '0'],
+  ['50', '50'],
+])('parses the percentage "%s" as %s', (text, expected) => {
+  expect(parsePercent(text, 50)).toEqual({ value: expected });
+});
+
+test.each([
+  ['50.01', 'tooLarge'],
+  ['-5%', 'negative'],
+  ['$13', 'invalid'],
+  ['1%3', 'invalid'],
+  ['1e1', 'invalid'],
+  ['1,2,3', 'invalid'],
+  ['%', 'invalid'],
+])('rejects the percentage "%s" as %s', (text, expectedCode) => {
+  expect(parsePercent(text, 50).errorCode).toBe(expectedCode);
 });
