@@ -24,3 +24,17 @@ export function calculateSale(terms, purchasePrice) {
   );
   return { feeAmount, profit, roi: calculateRoi(profit, purchasePrice) };
 }
+
+/**
+ * Returns the sale price that covers `purchasePrice`, shipping and the fee, rounded up to a cent.
+ * A typed fee counts as a fixed amount. `terms.salePrice` is ignored.
+ */
+export function calculateBreakEven(terms, purchasePrice) {
+  const fixedCosts = Decimal.sum(
+    purchasePrice,
+    terms.shippingCost,
+    terms.feeFixedAtSale ?? terms.feeAmount,
+  );
+  const payoutPercent = Decimal.sub(100, terms.feePercentAtSale ?? 0);
+  return fixedCosts.times(100).div(payoutPercent).toFixed(2, Decimal.ROUND_UP);
+}

@@ -1,4 +1,6 @@
-import { calculateSale } from './saleMath';
+import fc from 'fast-check';
+import { convertToAmount } from '../../utils/money';
+import { calculateBreakEven, calculateSale } from './saleMath';
 
 test.each`
   cost       | salePrice  | percent    | fixed     | shippingCost | feeAmount | profit     | roi
@@ -33,4 +35,41 @@ test('caps a typed fee at the sale price', () => {
   const figures = calculateSale({ ...TYPED_FEE_TERMS, feeAmount: '80.00' }, '10.00');
 
   expect(figures.feeAmount).toBe('55.00');
+});
+
+test.each`
+  percent    | fixed     | shippingCost | expected
+  ${'13.25'} | ${'0.40'} | ${'0.00'}    | ${'14.88'}
+  ${'13.25'} | ${'0.40'} | ${'4.00'}    | ${'19.49'}
+  ${'50'}    | ${'0.00'} | ${'0.00'}    | ${'25.00'}
+  ${'0'}     | ${'0.00'} | ${'0.00'}    | ${'12.50'}
+`(
+  'a cost of 12.50 at $percent% + $fixed with shipping $shippingCost breaks even at $expected',
+  ({ percent, fixed, shippingCost, expected }) => {
+    const terms = { shippingCost, feePercentAtSale: percent, feeFixedAtSale: fixed };
+
+    expect(calculateBreakEven(terms, '12.50')).toBe(expected);
+  },
+);
+
+test('counts a typed fee as a fixed amount in the break-even price', () => {
+  expect(calculateBreakEven({ ...TYPED_FEE_TERMS, feeAmount: '8.20' }, '10.00')).toBe('23.20');
+});
+
+test('a sale at the break-even price leaves 0.00 or 0.01', () => {
+  const createDecimalArbitrary = (max) => fc.nat(max * 100).map(convertToAmount);
+  const termsArbitrary = fc.record({
+    shippingCost: createDecimalArbitrary(1000),
+    feePercentAtSale: createDecimalArbitrary(50),
+    feeFixedAtSale: createDecimalArbitrary(100),
+  });
+
+  fc.assert(
+    fc.property(termsArbitrary, createDecimalArbitrary(1000000), (terms, cost) => {
+      const salePrice = calculateBreakEven(terms, cost);
+
+      expect(calculateSale({ ...terms, salePrice }, cost).profit).toMatch(/^0\.0[01]$/);
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
 });

@@ -1,14 +1,17 @@
-import { useSelector } from 'react-redux';
+import { StyleSheet } from 'react-native';
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
 import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
-import StatTile from '../../../components/StatTile';
-import TileRow from '../../../components/TileRow';
-import { formatAmount } from '../../../utils/money';
+import Sheet from '../../../components/Sheet';
+import { useDisclosure } from '../../../hooks/useDisclosure';
 import CardHistory from '../../activity/components/CardHistory';
 import PhotoHeader from '../../photos/components/PhotoHeader';
-import { selectCurrencySymbol } from '../../settings/settingsSlice';
-import { formatDaysHeld } from '../cardText';
+import SaleActions from '../../sales/components/SaleActions';
+import SaleForm from '../../sales/components/SaleForm';
+import SalePanel from '../../sales/components/SalePanel';
+import UnsoldCardTiles from '../../sales/components/UnsoldCardTiles';
 import CardAttributes from '../components/CardAttributes';
 import CardTitle from '../components/CardTitle';
 import DeleteCardButton from '../components/DeleteCardButton';
@@ -17,32 +20,48 @@ import { useCard } from '../useCard';
 
 const CardDetailScreen = ({ navigation, route }) => {
   const card = useCard(route.params.cardId);
-  const currencySymbol = useSelector(selectCurrencySymbol);
+  const saleSheet = useDisclosure();
 
   return (
-    <Screen
-      header={
-        <ScreenHeader onBack={navigation.goBack}>
-          <IconButton
-            icon="pencil-outline"
-            label="Edit card"
-            onPress={() => navigation.navigate('EditCard', { cardId: card.id })}
-          />
-          <DeleteCardButton card={card} onDeleted={() => navigation.popTo('Tabs')} />
-        </ScreenHeader>
-      }
-      footer={card.sale === null && <ListingButton card={card} />}
-    >
-      <PhotoHeader card={card} />
-      <CardTitle card={card} />
-      <TileRow>
-        <StatTile label="Paid" value={formatAmount(card.purchasePrice, currencySymbol)} />
-        {card.sale === null && <StatTile label="Held" value={formatDaysHeld(card)} />}
-      </TileRow>
-      <CardAttributes card={card} />
-      <CardHistory events={card.events} />
-    </Screen>
+    <>
+      <Screen
+        header={
+          <ScreenHeader onBack={navigation.goBack}>
+            <IconButton
+              icon="pencil-outline"
+              label="Edit card"
+              onPress={() => navigation.navigate('EditCard', { cardId: card.id })}
+            />
+            <DeleteCardButton card={card} onDeleted={() => navigation.popTo('Tabs')} />
+          </ScreenHeader>
+        }
+        footer={
+          card.sale ? (
+            <SaleActions card={card} onEdit={saleSheet.open} />
+          ) : (
+            <ButtonRow>
+              <ListingButton card={card} />
+              <Button label="Sell" onPress={saleSheet.open} style={styles.sellButton} />
+            </ButtonRow>
+          )
+        }
+      >
+        <PhotoHeader card={card} />
+        <CardTitle card={card} />
+        {card.sale ? <SalePanel card={card} /> : <UnsoldCardTiles card={card} />}
+        <CardAttributes card={card} />
+        <CardHistory events={card.events} />
+      </Screen>
+      <Sheet isVisible={saleSheet.isVisible} onClose={saleSheet.close}>
+        <SaleForm initialCard={card} onClose={saleSheet.close} />
+      </Sheet>
+    </>
   );
 };
+
+const styles = StyleSheet.create({
+  // ButtonRow sizes a button by its label, which would make the main action the narrower one.
+  sellButton: { minWidth: 112 },
+});
 
 export default CardDetailScreen;

@@ -13,6 +13,7 @@ async function openDetail(card) {
 test.each([
   'Paid, $10.00',
   'Held, 34 days',
+  'eBay break-even, $11.99',
   'Sport, Racing',
   'Condition, Graded',
   'Grade, PSA 9',
@@ -21,6 +22,27 @@ test.each([
   await openDetail(
     buildCard({ sport: 'Other', sportOther: 'Racing', condition: 'Graded', gradeLabel: 'PSA 9' }),
   );
+
+  expect(screen.getByLabelText(label)).toBeVisible();
+});
+
+test.each([
+  'Sale price, $50.00',
+  'eBay fee · 13% + $0.30, −$6.80',
+  'Shipping, −$4.00',
+  'Purchase price, −$10.00',
+  'Profit, +$29.20, 292% ROI',
+])('shows "%s" for a sold card', async (label) => {
+  await openDetail(buildSoldCard());
+
+  expect(screen.getByLabelText(label)).toBeVisible();
+});
+
+test.each([
+  ['Fee as entered, −$8.20', { feePercentAtSale: null, feeFixedAtSale: null, feeAmount: '8.20' }],
+  ['No platform fee, $0.00', { feePercentAtSale: '0', feeFixedAtSale: '0.00' }],
+])('shows "%s" instead of a rate', async (label, terms) => {
+  await openDetail(buildSoldCard({}, terms));
 
   expect(screen.getByLabelText(label)).toBeVisible();
 });

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import AppText from '../../../components/AppText';
+import Panel from '../../../components/Panel';
+import { colors } from '../../../theme/theme';
+import { formatDate } from '../../../utils/dates';
+import { calculateRoi } from '../../../utils/money';
+import { joinParts } from '../../../utils/text';
+import { selectCurrencySymbol } from '../../settings/settingsSlice';
+import ProfitRow from './ProfitRow';
+import SaleBreakdown from './SaleBreakdown';
+
+/** The stored sale of a sold `card`. */
+const SalePanel = ({ card: { sale, purchasePrice } }) => {
+  const currencySymbol = useSelector(selectCurrencySymbol);
+  return (
+    <Panel>
+      <AppText role="heading" variant="overline" color={colors.textSecondary}>
+        {joinParts([`Sold on ${sale.platformNameAtSale}`, formatDate(sale.saleDate)])}
+      </AppText>
+      <SaleBreakdown sale={sale} purchasePrice={purchasePrice} currencySymbol={currencySymbol} />
+      <View style={styles.divider} />
+      <ProfitRow
+        profit={sale.profit}
+        roi={calculateRoi(sale.profit, purchasePrice)}
+        currencySymbol={currencySymbol}
+      />
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({
+  divider: { backgroundColor: colors.border, height: 1 },
+});
+
+export default SalePanel;
