@@ -7,6 +7,15 @@ export function createCardPages(cards) {
   return chunk(cards, PAGE_SIZE);
 }
 
+/** Returns `pages` followed by `cards`. Every page that gains no card stays the same array. */
+export function appendCards(pages, cards) {
+  const hasOpenPage = pages.length > 0 && pages.at(-1).length < PAGE_SIZE;
+  const keptPages = hasOpenPage ? pages.slice(0, -1) : pages;
+  const newPages = createCardPages(hasOpenPage ? pages.at(-1).concat(cards) : cards);
+  // Immer skips frozen values; otherwise it deep-freezes every new card.
+  return keptPages.concat(newPages.map(Object.freeze));
+}
+
 export function getCardsOfPages(pages) {
   return [].concat(...pages);
 }

@@ -11,7 +11,7 @@ import {
   createCard,
   createEventMetadata,
 } from './cardOperations';
-import { findCardIndexes, PAGE_SIZE } from './cardPages';
+import { appendCards, findCardIndexes } from './cardPages';
 
 function getCardIndexes(pages, cardId) {
   // Searching the Immer draft would create a proxy for every card.
@@ -44,13 +44,9 @@ const cardsSlice = createSlice({
     addCard: {
       // Other slices read `formId` to clear that form's draft and to extend the Bulk Add batch.
       prepare: (fields, formId) => ({ payload: { card: createCard(fields), formId } }),
-      reducer(pages, { payload: { card } }) {
-        if (pages.length === 0 || pages.at(-1).length >= PAGE_SIZE) {
-          pages.push([]);
-        }
-        pages.at(-1).push(card);
-      },
+      reducer: (pages, { payload: { card } }) => appendCards(original(pages), [card]),
     },
+    importCards: (pages, { payload: cards }) => appendCards(original(pages), cards),
     updateCard: defineCardAction(applyFields, (fields) => ({ fields, updatedAt: getTimestamp() })),
     listCard: defineCardAction(applyListing, createEventPayload),
     unlistCard: defineCardAction(applyUnlisting, createEventPayload),
@@ -77,6 +73,7 @@ const cardsSlice = createSlice({
 export const cardsReducer = cardsSlice.reducer;
 export const {
   addCard,
+  importCards,
   updateCard,
   listCard,
   unlistCard,

@@ -10,6 +10,7 @@ import {
   addCard,
   cardsReducer,
   deleteCard,
+  importCards,
   listCard,
   revertSale,
   sellCard,
@@ -17,12 +18,25 @@ import {
   updateCard,
 } from './cardsSlice';
 
+const buildCards = (count) => times(count, () => buildCard());
 const reduceCard = (card, actions) => actions.reduce(cardsReducer, [[card]])[0][0];
 
 test('starts a new page after 100 cards', () => {
-  const pages = cardsReducer([times(100, () => buildCard())], addCard(buildCardFields()));
+  const pages = cardsReducer([buildCards(100)], addCard(buildCardFields()));
 
   expect(pages.map((page) => page.length)).toEqual([100, 1]);
+});
+
+test('an import fills the last page before it starts new pages', () => {
+  const pages = cardsReducer([buildCards(100), buildCards(30)], importCards(buildCards(175)));
+
+  expect(pages.map((page) => page.length)).toEqual([100, 100, 100, 5]);
+});
+
+test('an import does not replace a full page', () => {
+  const fullPage = buildCards(100);
+
+  expect(cardsReducer([fullPage], importCards(buildCards(1)))[0]).toBe(fullPage);
 });
 
 test('keeps later pages at their index when a page becomes empty', () => {
