@@ -1,0 +1,7 @@
+/** The cell of `field` keeps its row out. `message` completes a user-facing sentence about it. */
+export class CellError extends Error {
+  constructor(field, message) {
+    super(message);
+    this.field = field;
+  }
+}

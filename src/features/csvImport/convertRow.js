@@ -1,0 +1,109 @@
+import truncate from 'lodash/truncate';
+import { CellError } from './cells/CellError';
+import { createCellParser } from './cells/cellParser';
+import { createPurchaseConverter } from './convertPurchase';
+import { createSaleConverter } from './convertSale';
+import { IMPORT_FIELDS } from './importFields';
+import { hashPurchase } from './importKey';
+import { isTotalRow } from './totalRow';
+
+/**
+ * @typedef {object} Entry A valid row, before the user's answers fill the values that it lacks.
+ * @property {number} rowNumber
+ * @property {string | null} id The id of the row's first card.
+ * @property {number} quantity
+ * @property {object} fields The card fields.
+ * @property {boolean} isShortened
+ * @property {string} purchaseHash
+ * @property {string} status
+ * @property {import('../cards/cardModel').SaleTerms | null} terms
+ * @property {string | null} feeSource A FeeSource value.
+ *
+ * @typedef {{ rowNumber: number, name: string, cause: string }} ExcludedRow `cause` is user-facing.
+ */
+
+const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!)$/;
+// The parsers of all other fields reject a formula error themselves.
+const FREE_TEXT_FIELDS = [
+  'playerName',
+  'description',
+  'brand',
+  'cardType',
+  'variation',
+  'parallel',
+  'cardNumber',
+  'sport',
+  'grader',
+  'platform',
+];
+const MAX_QUOTED_LENGTH = 32;
+
+const TOTAL_ROW_CAUSE = 'Looks like a total, not a card';
+const EXTRA_CELLS_CAUSE = 'Has more cells than there are columns. Look for a stray comma';
+
+function assertNoFormulaError(cells) {
+  const field = FREE_TEXT_FIELDS.find((name) => FORMULA_ERROR.test(cells[name]));
+  if (field) {
+    throw new CellError(field, 'is a formula error');
+  }
+}
+
+/** Creates `convertRow(row, cells)`, which returns `{ entry }`, `{ failedRow }` or `{ skippedRow }`. */
+export function createRowConverter({ table, columns, format, feeProfiles }) {
+  const parseCell = createCellParser(format);
+  const convertPurchase = createPurchaseConverter(parseCell);
+  const convertSale = createSaleConverter(parseCell, feeProfiles);
+  const rowNumbersById = new Map();
+
+  // An unquoted "$1,250.00" moves every later cell into the wrong column.
+  const hasExtraCells = (rawCells) =>
+    rawCells.length > table.rowWidth ||
+    rawCells.slice(table.headers.length).some((text) => text.trim() !== '');
+
+  function formatCause({ field, message }, cells) {
+    const columnName = table.headers[columns[field]] || IMPORT_FIELDS[field].label;
+    const quotedText = cells[field] && `"${truncate(cells[field], { length: MAX_QUOTED_LENGTH })}"`;
+    return [columnName, quotedText, message].filter(Boolean).join(' ');
+  }
+
+  function registerId(id, rowNumber) {
+    if (rowNumbersById.has(id)) {
+      const firstRowNumber = rowNumbersById.get(id);
+      throw new CellError('id', `repeats row ${firstRowNumber}. Clear it in the copied row`);
+    }
+    rowNumbersById.set(id, rowNumber);
+  }
+
+  function createEntry(rowNumber, cells) {
+    // The text of a row with an id was typed into the app, so it is not the result of a formula.
+    if (cells.id === '') {
+      assertNoFormulaError(cells);
+    } else {
+      registerId(cells.id, rowNumber);
+    }
+    const { fields, isShortened } = convertPurchase(cells);
+    const { status, terms, feeSource } = convertSale(cells);
+    const quantity = parseCell(cells, 'quantity') ?? 1;
+    const purchaseHash = hashPurchase(fields);
+    const id = cells.id || null;
+    return { rowNumber, id, quantity, fields, isShortened, purchaseHash, status, terms, feeSource };
+  }
+
+  return function convertRow({ rowNumber, cells: rawCells }, cells) {
+    const name = cells.playerName || cells.description;
+    if (isTotalRow(rawCells, cells)) {
+      return { skippedRow: { rowNumber, name, cause: TOTAL_ROW_CAUSE } };
+    }
+    if (hasExtraCells(rawCells)) {
+      return { failedRow: { rowNumber, name, cause: EXTRA_CELLS_CAUSE } };
+    }
+    try {
+      return { entry: createEntry(rowNumber, cells) };
+    } catch (error) {
+      if (error instanceof CellError) {
+        return { failedRow: { rowNumber, name, cause: formatCause(error, cells) } };
+      }
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,82 @@
+import { mapInBatches } from '../../utils/mapInBatches';
+import { parseImportKey } from './importKey';
+
+/** Adds `amount` to the count of `key` in the Map `counts`, and returns the previous count. */
+function addCount(counts, key, amount) {
+  const count = counts.get(key) ?? 0;
+  counts.set(key, count + amount);
+  return count;
+}
+
+/** Subtracts up to `maxAmount` from the count of `key`, and returns the amount subtracted. */
+function takeCount(counts, key, maxAmount) {
+  const amount = Math.min(counts.get(key) ?? 0, maxAmount);
+  if (amount > 0) {
+    addCount(counts, key, -amount);
+  }
+  return amount;
+}
+
+function getDetailKey(purchaseHash, { gradeLabel }, sale) {
+  return [purchaseHash, gradeLabel, sale?.salePrice].join('\n');
+}
+
+/** Counts the imported cards that no id in `fileIds` refers to, by hash and by detail key. */
+async function indexStoredCards(storedCards, fileIds, signal) {
+  const index = {
+    storedIds: new Set(),
+    countsByHash: new Map(),
+    countsByDetailKey: new Map(),
+    nextOccurrenceIndexes: new Map(),
+  };
+
+  function addCard(card) {
+    index.storedIds.add(card.id);
+    if (!card.importKey) {
+      return;
+    }
+    const { purchaseHash, occurrenceIndex } = parseImportKey(card.importKey);
+    const nextIndex = index.nextOccurrenceIndexes.get(purchaseHash) ?? 0;
+    index.nextOccurrenceIndexes.set(purchaseHash, Math.max(nextIndex, occurrenceIndex + 1));
+    if (!fileIds.has(card.id)) {
+      addCount(index.countsByHash, purchaseHash, 1);
+      addCount(index.countsByDetailKey, getDetailKey(purchaseHash, card, card.sale), 1);
+    }
+  }
+
+  await mapInBatches(storedCards, addCard, { signal });
+  return index;
+}
+
+/**
+ * Returns the `entries` that have cards not in `storedCards`, each with `quantity` reduced to those
+ * cards and with the `firstOccurrenceIndex` of their import keys.
+ *
+ * Each stored card accounts for one card of the file. Among identical purchases it goes first to a
+ * row with its grade and sale price, so sorting the rows or fixing one does not change which is new.
+ */
+export async function findNewEntries(entries, storedCards, signal) {
+  const fileIds = new Set(entries.map((entry) => entry.id));
+  const { storedIds, countsByHash, countsByDetailKey, nextOccurrenceIndexes } =
+    await indexStoredCards(storedCards, fileIds, signal);
+
+  function matchByDetails({ id, quantity, purchaseHash, fields, terms }) {
+    const countWithoutId = id === null ? quantity : quantity - 1;
+    const detailKey = getDetailKey(purchaseHash, fields, terms);
+    const matchedCount = takeCount(countsByDetailKey, detailKey, countWithoutId);
+    return countWithoutId - takeCount(countsByHash, purchaseHash, matchedCount);
+  }
+  const unmatchedCounts = await mapInBatches(entries, matchByDetails, { signal });
+
+  function matchByHash(entry, entryIndex) {
+    const unmatchedCount = unmatchedCounts[entryIndex];
+    const matchedCount = takeCount(countsByHash, entry.purchaseHash, unmatchedCount);
+    const id = storedIds.has(entry.id) ? null : entry.id;
+    const quantity = unmatchedCount - matchedCount + (id === null ? 0 : 1);
+    const firstOccurrenceIndex = addCount(nextOccurrenceIndexes, entry.purchaseHash, quantity);
+    return { ...entry, id, quantity, firstOccurrenceIndex };
+  }
+  const reducedEntries = await mapInBatches(entries, matchByHash, { signal });
+
+  return reducedEntries.filter((entry) => entry.quantity > 0);
+}
