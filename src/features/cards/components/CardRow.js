@@ -20,7 +20,9 @@ function getRowFigure({ sale, purchasePrice }, currencySymbol) {
   };
 }
 
-const CardRow = ({ card, currencySymbol, onOpen }) => {
+/** A card's summary, above an optional `footnote`. With `onOpen` it is a button. */
+const CardRow = ({ card, currencySymbol, footnote, onOpen }) => {
+  const Container = onOpen ? Touchable : View;
   const figure = getRowFigure(card, currencySymbol);
   const subtitle = formatCardSet(card) || getSportName(card);
   const labelParts = [
@@ -29,12 +31,14 @@ const CardRow = ({ card, currencySymbol, onOpen }) => {
     card.gradeLabel,
     card.status,
     `${figure.caption} ${figure.text}`,
+    footnote,
   ];
 
   return (
-    <Touchable
+    <Container
+      accessible
       aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => onOpen(card.id)}
+      onPress={onOpen && (() => onOpen(card.id))}
       style={styles.row}
     >
       <CardThumbnail card={card} width={52} />
@@ -64,8 +68,13 @@ const CardRow = ({ card, currencySymbol, onOpen }) => {
           <StatusBadge status={card.status} />
           {card.gradeLabel !== '' && <Badge label={card.gradeLabel} style={styles.gradeBadge} />}
         </View>
+        {footnote && (
+          <AppText variant="caption" color={colors.textSecondary} style={styles.footnote}>
+            {footnote}
+          </AppText>
+        )}
       </View>
-    </Touchable>
+    </Container>
   );
 };
 
@@ -84,6 +93,7 @@ const styles = StyleSheet.create({
   leftText: { flex: 1 },
   badges: { flexDirection: 'row', gap: 6, marginTop: 6 },
   gradeBadge: { flexShrink: 1 },
+  footnote: { marginTop: 6 },
 });
 
 export default memo(CardRow);

@@ -1,0 +1,76 @@
+import truncate from 'lodash/truncate';
+import { memo } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import Button from '../../../components/Button';
+import ListPanel from '../../../components/ListPanel';
+import ListRow from '../../../components/ListRow';
+import SectionHeader from '../../../components/SectionHeader';
+import Sheet from '../../../components/Sheet';
+import SheetLayout from '../../../components/SheetLayout';
+import TextButton from '../../../components/TextButton';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { colors, spacing } from '../../../theme/theme';
+import { formatCount, joinParts } from '../../../utils/text';
+
+const INLINE_ROW_COUNT = 4;
+// ListRow's numberOfLines would also truncate the cause.
+const MAX_NAME_LENGTH = 28;
+
+const APPEARANCE_BY_KIND = {
+  failed: { title: 'Left out until fixed', icon: 'alert-outline', color: colors.loss },
+  skipped: { title: 'Skipped', icon: 'sigma', color: colors.textSecondary },
+};
+
+/** The first of the 'failed' or 'skipped' `rows`, and a sheet with all of them. */
+const ExcludedRows = ({ kind, rows }) => {
+  const { title, icon, color } = APPEARANCE_BY_KIND[kind];
+  const sheet = useDisclosure();
+  if (rows.length === 0) {
+    return null;
+  }
+
+  const rowCountText = formatCount(rows.length, 'row');
+  const renderRow = ({ rowNumber, name, cause }) => (
+    <ListRow
+      key={rowNumber}
+      icon={icon}
+      iconColor={color}
+      title={joinParts([`Row ${rowNumber}`, truncate(name, { length: MAX_NAME_LENGTH })])}
+      subtitle={cause}
+    />
+  );
+
+  return (
+    <>
+      <SectionHeader title={title} />
+      <ListPanel>
+        {rows.slice(0, INLINE_ROW_COUNT).map(renderRow)}
+        {rows.length > INLINE_ROW_COUNT && (
+          <TextButton label={`Show all ${rowCountText}`} onPress={sheet.open} />
+        )}
+      </ListPanel>
+      <Sheet isVisible={sheet.isVisible} onClose={sheet.close}>
+        <SheetLayout
+          title={title}
+          subtitle={rowCountText}
+          isScrollable={false}
+          footer={<Button label="Close" variant="secondary" onPress={sheet.close} />}
+        >
+          <FlatList
+            data={rows}
+            keyExtractor={(row) => String(row.rowNumber)}
+            renderItem={({ item }) => renderRow(item)}
+            windowSize={5}
+            contentContainerStyle={styles.list}
+          />
+        </SheetLayout>
+      </Sheet>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.gutter },
+});
+
+export default memo(ExcludedRows);
