@@ -5,7 +5,7 @@ import { createPurchaseConverter } from './convertPurchase';
 import { createSaleConverter } from './convertSale';
 import { IMPORT_FIELDS } from './importFields';
 import { hashPurchase } from './importKey';
-import { isTotalRow } from './totalRow';
+import { getSkipCause } from './skipCause';
 
 /**
  * @typedef {object} Entry A valid row, before the user's answers fill the values that it lacks.
@@ -38,7 +38,6 @@ const FREE_TEXT_FIELDS = [
 ];
 const MAX_QUOTED_LENGTH = 32;
 
-const TOTAL_ROW_CAUSE = 'Looks like a total, not a card';
 const EXTRA_CELLS_CAUSE = 'Has more cells than there are columns. Look for a stray comma';
 
 function assertNoFormulaError(cells) {
@@ -91,8 +90,9 @@ export function createRowConverter({ table, columns, format, feeProfiles }) {
 
   return function convertRow({ rowNumber, cells: rawCells }, cells) {
     const name = cells.playerName || cells.description;
-    if (isTotalRow(rawCells, cells)) {
-      return { skippedRow: { rowNumber, name, cause: TOTAL_ROW_CAUSE } };
+    const skipCause = getSkipCause(rawCells, cells);
+    if (skipCause) {
+      return { skippedRow: { rowNumber, name, cause: skipCause } };
     }
     if (hasExtraCells(rawCells)) {
       return { failedRow: { rowNumber, name, cause: EXTRA_CELLS_CAUSE } };

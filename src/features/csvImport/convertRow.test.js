@@ -91,6 +91,13 @@ test('reports a row without a name', async () => {
   expect(failedRows).toEqual([{ rowNumber: 2, name: '', cause: 'Name is empty' }]);
 });
 
+test('skips a row that holds only the results of copied formulas', async () => {
+  expect(await importCsv(['Player,Cost,Fees,Profit', ',,$0.00,$0.00'])).toMatchObject({
+    failedRows: [],
+    skippedRows: [{ rowNumber: 2, cause: 'Has nothing in the matched columns' }],
+  });
+});
+
 test('accepts a delimiter at the end of every row but the header', async () => {
   expect((await importCsv(['Player,Cost', 'A,5,', 'B,7,'])).totalCost).toBe('12.00');
 });

@@ -18,7 +18,7 @@ const MAX_NAME_LENGTH = 28;
 
 const APPEARANCE_BY_KIND = {
   failed: { title: 'Left out until fixed', icon: 'alert-outline', color: colors.loss },
-  skipped: { title: 'Skipped', icon: 'sigma', color: colors.textSecondary },
+  skipped: { title: 'Skipped', icon: 'minus-circle-outline', color: colors.textSecondary },
 };
 
 /** The first of the 'failed' or 'skipped' `rows`, and a sheet with all of them. */
