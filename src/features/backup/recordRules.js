@@ -5,10 +5,10 @@ import { MAX_AMOUNT } from '../../utils/parseAmount';
 import { CONDITIONS, EventType, SPORTS, Status } from '../cards/cardModel';
 import { MAX_LENGTHS } from '../cards/cardSchema';
 import { isPhotoPath } from '../photos/photoPaths';
+import { MAX_SYMBOL_LENGTH } from '../settings/currencySymbols';
 
 const MAX_FEE_PERCENT = 50;
 const MAX_FIXED_FEE = 100;
-const MAX_SYMBOL_LENGTH = 4;
 
 const AMOUNT = /^(0|[1-9]\d*)\.\d\d$/;
 const PERCENT = /^(0|[1-9]\d*)(\.\d+)?$/;

@@ -28,9 +28,10 @@ export async function deleteAllData(services, { writeDatabase, startStep }) {
   startStep(Step.WriteDatabase);
   await writeDatabase(emptyDatabase);
 
+  const options = startStep(Step.DeleteFiles);
   const results = await Promise.allSettled([
     services.deviceStorage.deleteTemporaryFiles(),
-    emptyPhotoDirectory(services, emptyDatabase, startStep(Step.DeleteFiles)),
+    emptyPhotoDirectory(services, emptyDatabase, options),
   ]);
   return { hasRemainingFiles: results.some(({ status }) => status === 'rejected') };
 }

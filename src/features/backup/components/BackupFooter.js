@@ -1,6 +1,6 @@
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
-import ProgressBar from '../../../components/ProgressBar';
+import TaskProgress from '../../../components/TaskProgress';
 import { colors } from '../../../theme/theme';
 import { getBackupErrorMessage } from '../backupText';
 
@@ -8,8 +8,8 @@ import { getBackupErrorMessage } from '../backupText';
 const BackupFooter = ({ backup: { progress, error, startBackup, cancelBackup } }) => (
   <>
     {error && <Notice color={colors.loss} message={getBackupErrorMessage(error)} />}
-    {progress && <ProgressBar label={progress.label} fraction={progress.fraction} />}
-    {/* Both buttons share one position, so the second tap of a double tap does not cancel. */}
+    {progress && <TaskProgress progress={progress} />}
+    {/* React keeps one Button instance, so its throttle stops a double tap from cancelling. */}
     {progress ? (
       <Button
         label="Cancel"

@@ -24,6 +24,9 @@ const RestoreSummary = ({
   <>
     <SectionHeader title="In this backup" />
     <ContentTiles counts={counts} />
+    {missingPhotoCount > 0 && (
+      <Notice icon="image-off-outline" message={getMissingPhotosMessage(missingPhotoCount)} />
+    )}
     <SectionHeader title="Replaces on this phone" />
     <ListPanel>
       {isDestructive && (
@@ -40,9 +43,6 @@ const RestoreSummary = ({
         subtitle="Unsaved drafts are cleared"
       />
     </ListPanel>
-    {missingPhotoCount > 0 && (
-      <Notice icon="image-off-outline" message={getMissingPhotosMessage(missingPhotoCount)} />
-    )}
   </>
 );
 

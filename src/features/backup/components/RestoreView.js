@@ -2,9 +2,10 @@ import Button from '../../../components/Button';
 import ListPanel from '../../../components/ListPanel';
 import ListRow from '../../../components/ListRow';
 import MessageView from '../../../components/MessageView';
-import ProgressBar from '../../../components/ProgressBar';
+import Panel from '../../../components/Panel';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import TaskProgress from '../../../components/TaskProgress';
 import { colors } from '../../../theme/theme';
 import { formatDate } from '../../../utils/dates';
 import { getRestoreErrorMessage } from '../backupText';
@@ -51,11 +52,14 @@ const RestoreView = ({ restore, currentCounts }) => {
 
   if (!summary || !isClosable) {
     return (
-      <Screen
-        header={header}
-        footer={progress && <ProgressBar label={progress.label} fraction={progress.fraction} />}
-      >
-        <MessageView {...(summary ? RESTORING_TEXTS : CHECKING_TEXTS)} />
+      <Screen header={header}>
+        <MessageView {...(summary ? RESTORING_TEXTS : CHECKING_TEXTS)}>
+          {progress && (
+            <Panel>
+              <TaskProgress progress={progress} />
+            </Panel>
+          )}
+        </MessageView>
       </Screen>
     );
   }

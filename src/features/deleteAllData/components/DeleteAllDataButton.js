@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import ConfirmDialog from '../../../components/ConfirmDialog';
 import TextField from '../../../components/fields/TextField';
-import ProgressBar from '../../../components/ProgressBar';
+import TaskProgress from '../../../components/TaskProgress';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { spacing } from '../../../theme/theme';
 import { cleanText } from '../../../utils/text';
 
 const CONFIRMATION_WORD = 'DELETE';
@@ -20,13 +22,12 @@ const DeleteAllDataButton = ({ deletion: { progress, isDeleting, startDeletion }
 
   return (
     <>
-      {isDeleting && <ProgressBar label={progress.label} fraction={progress.fraction} />}
+      {isDeleting && <TaskProgress progress={progress} />}
       <Button
         label="Delete All Data"
         variant="destructive"
         icon="trash-can-outline"
-        isBusy={isDeleting}
-        isDisabled={isDisabled}
+        isDisabled={isDisabled || isDeleting}
         onPress={openDialog}
       />
       <ConfirmDialog
@@ -46,10 +47,15 @@ const DeleteAllDataButton = ({ deletion: { progress, isDeleting, startDeletion }
           autoCapitalize="characters"
           autoCorrect={false}
           returnKeyType="done"
+          style={styles.field}
         />
       </ConfirmDialog>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  field: { marginTop: spacing.sm },
+});
 
 export default DeleteAllDataButton;
