@@ -1,0 +1,27 @@
+const { test } = require('@playwright/test');
+const { getButton, pressButton } = require('../actions');
+const { downloadBackup, openBackupScreen, pickBackupFile } = require('../backupActions');
+const { captureScreen, openApp } = require('./capture');
+
+test('Loading', async ({ page }) => {
+  await page.goto('/?storage=slow');
+  await page.getByLabel('Opening your collection').waitFor();
+  await captureScreen(page, 'startup-loading');
+});
+
+test('Recovery', async ({ page }) => {
+  await openApp(page, { seed: 'sample' });
+  await openBackupScreen(page);
+  const file = await downloadBackup(page);
+
+  await openApp(page, { storage: 'read-error' });
+  await captureScreen(page, 'startup-recovery');
+  await pressButton(page, 'Try Again');
+  await captureScreen(page, 'startup-recovery-options');
+  await pressButton(page, 'Delete All Data');
+  await captureScreen(page, 'startup-recovery-delete');
+  await pressButton(page, 'Cancel');
+  await pickBackupFile(page, file);
+  await getButton(page, 'Replace and Restore').waitFor();
+  await captureScreen(page, 'startup-recovery-restore');
+});
