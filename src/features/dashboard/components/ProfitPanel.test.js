@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { buildCard, buildSoldCard } from '../../../../test/builders';
 import { advanceClock, setClock } from '../../../../test/clock';
 import { renderApp } from '../../../../test/renderApp';
@@ -18,6 +19,27 @@ const renderOctoberLossAndDecemberGain = () =>
 
 const getBarMonths = () =>
   screen.getAllByLabelText(/ sales?$/).map((bar) => bar.props.accessibilityLabel.split(' ')[0]);
+
+const setWindow = (overrides) =>
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1, ...overrides } });
+
+beforeEach(() => setWindow());
+
+test.each([
+  [390, 1, 40],
+  [320, 1, 36],
+  [320, 1.3, 28],
+])(
+  'at window width %d and font scale %d, a six-digit loss has font size %d',
+  async (width, fontScale, fontSize) => {
+    setWindow({ width, fontScale });
+
+    await renderApp({ cards: [buildSoldCard({ purchasePrice: '1000000.00' }), buildSoldCard()] });
+
+    const hero = screen.getByLabelText('Profit/Loss, −$999,931.60');
+    expect(within(hero).getByText('−$999,931.60')).toHaveStyle({ fontSize });
+  },
+);
 
 test('shows a net loss with a minus sign, in red', async () => {
   await renderOctoberLossAndDecemberGain();
