@@ -3,7 +3,6 @@
  * @property {import('../cards/cardModel').ActivityEvent} event
  * @property {import('../cards/cardModel').Card} card
  */
-import groupBy from 'lodash/groupBy';
 import { formatIsoDate, parseDate } from '../../utils/dates';
 
 export const MAX_ENTRY_COUNT = 50;
@@ -38,8 +37,12 @@ export function findRecentActivity(cards, maxCount = MAX_ENTRY_COUNT) {
   return entries;
 }
 
-/** Groups `entries` by local date as `{ date, entries }`, and keeps their order. */
-export function groupEntriesByDay(entries) {
-  const entriesByDate = groupBy(entries, ({ event }) => formatIsoDate(parseDate(event.at)));
-  return Object.entries(entriesByDate).map(([date, dayEntries]) => ({ date, entries: dayEntries }));
+/** Adds `isFirstOfDay` and `isLastOfDay` to `entries`, by list position and local date. */
+export function markDayBoundaries(entries) {
+  const dates = entries.map(({ event }) => formatIsoDate(parseDate(event.at)));
+  return entries.map((entry, index) => ({
+    ...entry,
+    isFirstOfDay: dates[index] !== dates[index - 1],
+    isLastOfDay: dates[index] !== dates[index + 1],
+  }));
 }

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { buildCardAddedAt } from '../../../test/activityBuilders';
 import { buildCard, buildSoldCard } from '../../../test/builders';
 import { setClock } from '../../../test/clock';
-import { findRecentActivity, groupEntriesByDay } from './recentActivity';
+import { findRecentActivity, markDayBoundaries } from './recentActivity';
 
 test('orders equal timestamps by later card, then by later event', () => {
   const cards = [buildSoldCard({ playerName: 'First' }), buildCard({ playerName: 'Second' })];
@@ -37,13 +37,25 @@ test('equals a stable sort of all events, for timestamps in any order', () => {
 });
 
 test.each([
-  ['America/Los_Angeles', ['2027-01-09', '2027-01-08']],
-  ['Australia/Sydney', ['2027-01-09']],
-])('groups by the local day in %s', (timeZone, expectedDates) => {
+  [
+    'America/Los_Angeles',
+    [
+      { isFirstOfDay: true, isLastOfDay: true },
+      { isFirstOfDay: true, isLastOfDay: true },
+    ],
+  ],
+  [
+    'Australia/Sydney',
+    [
+      { isFirstOfDay: true, isLastOfDay: false },
+      { isFirstOfDay: false, isLastOfDay: true },
+    ],
+  ],
+])('groups by the local day in %s', (timeZone, expectedRows) => {
   setClock('2027-01-09T23:00:00', timeZone);
   const cards = [buildCardAddedAt('2027-01-09T02:00Z'), buildCardAddedAt('2027-01-09T10:00Z')];
 
-  const days = groupEntriesByDay(findRecentActivity(cards));
+  const rows = markDayBoundaries(findRecentActivity(cards));
 
-  expect(days.map((day) => day.date)).toEqual(expectedDates);
+  expect(rows).toMatchObject(expectedRows);
 });

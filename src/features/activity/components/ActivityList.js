@@ -1,36 +1,41 @@
-import { StyleSheet, View } from 'react-native';
+import { useMemo } from 'react';
 import SearchResultList from '../../../components/SearchResultList';
 import SectionHeader from '../../../components/SectionHeader';
 import { useToday } from '../../../hooks/useToday';
-import { spacing } from '../../../theme/theme';
 import { formatRelativeDate, formatTime } from '../../../utils/dates';
-import { groupEntriesByDay } from '../recentActivity';
-import ActivityPanel from './ActivityPanel';
+import { markDayBoundaries } from '../recentActivity';
+import ActivityRow from './ActivityRow';
+import PanelSlice from './PanelSlice';
 
 /** The ActivityEntry list `entries`, with one heading and one panel per day. */
 const ActivityList = ({ entries, scrollResetKey, emptyView, onOpenCard }) => {
   const today = useToday();
+  const rows = useMemo(() => markDayBoundaries(entries), [entries]);
 
-  const renderDay = ({ item: day }) => (
-    <View style={styles.day}>
-      <SectionHeader title={formatRelativeDate(day.date, today)} />
-      <ActivityPanel entries={day.entries} formatTimestamp={formatTime} onOpenCard={onOpenCard} />
-    </View>
+  const renderRow = ({ item: { event, card, isFirstOfDay, isLastOfDay } }) => (
+    <>
+      {isFirstOfDay && <SectionHeader title={formatRelativeDate(event.at, today)} />}
+      <PanelSlice isFirst={isFirstOfDay} isLast={isLastOfDay}>
+        <ActivityRow
+          event={event}
+          card={card}
+          timestampText={formatTime(event.at)}
+          onOpenCard={onOpenCard}
+        />
+      </PanelSlice>
+    </>
   );
 
   return (
     <SearchResultList
-      data={groupEntriesByDay(entries)}
-      keyExtractor={(day) => day.date}
-      renderItem={renderDay}
+      data={rows}
+      keyExtractor={(row) => row.event.id}
+      renderItem={renderRow}
+      initialNumToRender={10}
       ListEmptyComponent={emptyView}
       scrollResetKey={scrollResetKey}
     />
   );
 };
-
-const styles = StyleSheet.create({
-  day: { gap: spacing.stack, marginBottom: spacing.stack },
-});
 
 export default ActivityList;
