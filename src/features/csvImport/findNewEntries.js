@@ -30,7 +30,7 @@ async function indexStoredCards(storedCards, fileIds, signal) {
     nextOccurrenceIndexes: new Map(),
   };
 
-  function addCard(card) {
+  function indexCard(card) {
     index.storedIds.add(card.id);
     if (!card.importKey) {
       return;
@@ -44,7 +44,7 @@ async function indexStoredCards(storedCards, fileIds, signal) {
     }
   }
 
-  await mapInBatches(storedCards, addCard, { signal });
+  await mapInBatches(storedCards, indexCard, { signal });
   return index;
 }
 

@@ -38,7 +38,7 @@ const ImportDone = ({ totals, failedRows }) => {
           />
           {totals.soldCount > 0 && (
             <StatTile
-              label={`Profit on ${formatCount(totals.soldCount, 'sale')}`}
+              label="Profit/Loss"
               value={formatProfit(totals.profit, currencySymbol)}
               valueColor={getProfitColor(totals.profit)}
             />

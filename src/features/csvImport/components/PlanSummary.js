@@ -3,7 +3,7 @@ import StatTile from '../../../components/StatTile';
 import TileRow from '../../../components/TileRow';
 import { colors } from '../../../theme/theme';
 import { formatAmount, NO_VALUE } from '../../../utils/money';
-import { formatCount, formatInteger } from '../../../utils/text';
+import { formatInteger } from '../../../utils/text';
 import { REFUSALS } from '../refusals';
 
 function getNoticeProps(plan, columns) {
@@ -46,7 +46,7 @@ const PlanSummary = ({ plan, columns, currencySymbol }) => {
       {cardCount > 0 && (
         <TileRow>
           <StatTile
-            label={`Total cost of ${formatCount(cardCount, 'card')}`}
+            label="Total cost"
             value={totalCost === null ? NO_VALUE : formatAmount(totalCost, currencySymbol)}
           />
         </TileRow>

@@ -39,7 +39,7 @@ beforeEach(async () => {
 test('previews the counts, the total cost and the rows left out', async () => {
   await chooseFile(readFixture('personal-sheet.csv'));
 
-  expect(screen.getByLabelText('Total cost of 3 cards, $1,314.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total cost, $1,314.00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Need a fix, 1')).toBeOnTheScreen();
   expect(screen.getByText('Row 7 · K. Tanaka')).toBeOnTheScreen();
   expect(screen.getByText('Cost "trade" is not an amount')).toBeOnTheScreen();
@@ -121,7 +121,7 @@ test('a changed column match updates the preview', async () => {
   await pressButton('Show all columns');
   await selectOption('Quantity', 'Count');
 
-  expect(screen.getByLabelText('Total cost of 4 cards, $50.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total cost, $50.00')).toBeOnTheScreen();
 });
 
 test('a column match can be removed', async () => {
@@ -161,7 +161,7 @@ test('a second file gets its own column matches', async () => {
   await chooseFile(COMPLETE_FILE);
   await chooseFile('Cost,Player\n7,L. Muñoz', 'Change');
 
-  expect(screen.getByLabelText('Total cost of 1 card, $7.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total cost, $7.00')).toBeOnTheScreen();
 });
 
 test('cancelling the picker keeps the preview', async () => {
