@@ -1,15 +1,12 @@
 import truncate from 'lodash/truncate';
 import { memo } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import Button from '../../../components/Button';
 import ListPanel from '../../../components/ListPanel';
 import ListRow from '../../../components/ListRow';
+import ListSheet from '../../../components/ListSheet';
 import SectionHeader from '../../../components/SectionHeader';
-import Sheet from '../../../components/Sheet';
-import SheetLayout from '../../../components/SheetLayout';
 import TextButton from '../../../components/TextButton';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { colors, spacing } from '../../../theme/theme';
+import { colors } from '../../../theme/theme';
 import { formatCount, joinParts } from '../../../utils/text';
 
 const INLINE_ROW_COUNT = 4;
@@ -49,28 +46,17 @@ const ExcludedRows = ({ kind, rows }) => {
           <TextButton label={`Show all ${rowCountText}`} onPress={sheet.open} />
         )}
       </ListPanel>
-      <Sheet isVisible={sheet.isVisible} onClose={sheet.close}>
-        <SheetLayout
-          title={title}
-          subtitle={rowCountText}
-          isScrollable={false}
-          footer={<Button label="Close" variant="secondary" onPress={sheet.close} />}
-        >
-          <FlatList
-            data={rows}
-            keyExtractor={(row) => String(row.rowNumber)}
-            renderItem={({ item }) => renderRow(item)}
-            windowSize={5}
-            contentContainerStyle={styles.list}
-          />
-        </SheetLayout>
-      </Sheet>
+      <ListSheet
+        isVisible={sheet.isVisible}
+        title={title}
+        subtitle={rowCountText}
+        data={rows}
+        keyExtractor={(row) => String(row.rowNumber)}
+        renderItem={({ item }) => renderRow(item)}
+        onClose={sheet.close}
+      />
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.gutter },
-});
 
 export default memo(ExcludedRows);

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useSelector } from 'react-redux';
-import ProgressBar from '../../../components/ProgressBar';
+import TaskProgress from '../../../components/TaskProgress';
 import TextButton from '../../../components/TextButton';
 import { formatCount } from '../../../utils/text';
 import { selectCurrencySymbol } from '../../settings/settingsSlice';
@@ -20,23 +20,22 @@ import Questions from './Questions';
 const ImportPreview = ({ file, table, onChooseFile, onImported }) => {
   const currencySymbol = useSelector(selectCurrencySymbol);
   const questionsRef = useRef(null);
-  const { plan, isStale, progress, columns, inputs, answers, setColumns, setInput } =
-    useImportPlan(table);
+  const { plan, progress, columns, inputs, answers, setColumns, setInput } = useImportPlan(table);
   const commit = useImportCommit(onImported);
 
   if (plan === null) {
-    return <ImportProgress file={file} step="converting" progress={progress} />;
+    return <ImportProgress file={file} progress={progress} />;
   }
-  if (commit.isImporting) {
-    return <ImportProgress file={file} step="importing" progress={commit.progress} />;
+  if (commit.progress !== null) {
+    return <ImportProgress file={file} progress={commit.progress} isImporting />;
   }
 
   const footer = (
     <>
-      {progress !== null && <ProgressBar label="Checking rows" fraction={progress} />}
+      {progress?.fraction > 0 && <TaskProgress progress={progress} />}
       <ImportButton
         plan={plan}
-        isBusy={isStale}
+        isBusy={progress !== null}
         onAnswer={() => questionsRef.current.focusOpenQuestion()}
         onChooseFile={onChooseFile}
         onImport={() => commit.startImport(plan, answers)}

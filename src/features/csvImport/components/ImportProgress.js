@@ -1,36 +1,28 @@
 import MessageView from '../../../components/MessageView';
 import Panel from '../../../components/Panel';
-import ProgressBar from '../../../components/ProgressBar';
+import TaskProgress from '../../../components/TaskProgress';
 import FilePanel from './FilePanel';
 import ImportLayout from './ImportLayout';
 
-const PREVIEW_TEXTS = {
+const PREPARING_TEXTS = {
   title: 'Preparing your preview',
   message: 'Nothing is added until you tap Import.',
 };
 
-const TEXTS_BY_STEP = {
-  reading: { ...PREVIEW_TEXTS, label: 'Reading the file' },
-  converting: { ...PREVIEW_TEXTS, label: 'Checking rows' },
-  importing: {
-    title: 'Importing your cards',
-    message: 'They are saved together at the end, so keep this screen open.',
-    label: 'Adding cards',
-  },
+const IMPORTING_TEXTS = {
+  title: 'Importing your cards',
+  message: 'They are saved together at the end, so keep this screen open.',
 };
 
-const ImportProgress = ({ file, step, progress }) => {
-  const { title, message, label } = TEXTS_BY_STEP[step];
-  return (
-    <ImportLayout>
-      <FilePanel file={file} />
-      <MessageView title={title} message={message}>
-        <Panel>
-          <ProgressBar label={label} fraction={progress ?? 0} />
-        </Panel>
-      </MessageView>
-    </ImportLayout>
-  );
-};
+const ImportProgress = ({ file, progress, isImporting = false }) => (
+  <ImportLayout>
+    <FilePanel file={file} />
+    <MessageView {...(isImporting ? IMPORTING_TEXTS : PREPARING_TEXTS)}>
+      <Panel>
+        <TaskProgress progress={progress} />
+      </Panel>
+    </MessageView>
+  </ImportLayout>
+);
 
 export default ImportProgress;

@@ -28,7 +28,7 @@ const ImportCsvScreen = () => {
     );
   }
   if (file) {
-    return <ImportProgress file={file} step="reading" progress={progress} />;
+    return <ImportProgress file={file} progress={progress} />;
   }
   return <ImportIntro onChooseFile={chooseFile} />;
 };
