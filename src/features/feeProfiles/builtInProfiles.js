@@ -36,7 +36,7 @@ const PROFILE_DEFAULTS = [
     name: 'MySlabs',
     percent: '5.49',
     fixed: '0.49',
-    note: 'Slab fee plus estimated processing',
+    note: 'Slab fee plus a PayPal estimate',
   },
   {
     id: 'e6a14c90-3b78-45d2-9f4e-c70852b1d305',
