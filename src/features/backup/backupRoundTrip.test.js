@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { v4 as createUuid } from 'uuid';
-import { restoreBackupFile, saveBackupFile } from '../../../test/backupFiles';
+import { createBackupFile, restoreBackupFile, saveBackupFile } from '../../../test/backupFiles';
 import { buildCard } from '../../../test/builders';
+import { importCsv, readFixture } from '../../../test/importPipeline';
 import {
   createSeededServices,
   listPhotoFiles,
@@ -18,6 +19,7 @@ import {
   applyUnlisting,
   createEventMetadata,
 } from '../cards/cardOperations';
+import { DateOrder } from '../csvImport/cells/dateCell';
 import { BUILT_IN_PROFILES } from '../feeProfiles/builtInProfiles';
 import { createPhotoPath, getPhotoFilePaths } from '../photos/photoPaths';
 import { getPlatformTerms } from '../sales/saleTerms';
@@ -128,4 +130,22 @@ test('backup then restore keeps every record and photo, whatever the target phon
     }),
     { seed: 1, numRuns: 25 },
   );
+});
+
+test.each([
+  'grading-export.csv',
+  'pennies-export.tsv',
+  'personal-sheet.csv',
+  'portfolio-export.csv',
+  'semicolon-sheet.csv',
+])('backup then restore keeps the cards imported from %s', async (fileName) => {
+  const services = await createSeededServices();
+  const { cards } = await importCsv(readFixture(fileName), {
+    answers: { dateOrder: DateOrder.MonthFirst },
+  });
+
+  await restoreBackupFile(services, await createBackupFile({ cards }));
+
+  expect(cards).not.toHaveLength(0);
+  expect(await readStoredCards(services)).toEqual(cards);
 });

@@ -63,6 +63,16 @@ test('reports a saved file whose date could not be stored', async () => {
   expect(screen.getByText("Its date couldn't be stored on this phone.")).toBeOnTheScreen();
 });
 
+test("maps a step's progress into its share of the bar", async () => {
+  services.archive.createZip.mockImplementation(
+    (directory, zipPath, { onProgress }) => new Promise(() => onProgress(0.5)),
+  );
+
+  await pressButton('Back Up Now');
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 75 });
+});
+
 describe('a slow backup', () => {
   beforeEach(() => delayCalls(services.archive.createZip, 5000));
 
