@@ -8,12 +8,13 @@ import SheetLayout from './SheetLayout';
 
 /**
  * A SheetLayout that pins `summary`, Cancel and a submit button. A backdrop tap or the system's
- * back asks first if `hasChanges`, and nothing closes the sheet while `isPending`. Other props go
- * to SheetLayout.
+ * back asks first if `hasChanges`, and nothing closes the sheet while `isPending`.
+ * `secondaryButtonProps` turn Cancel into another action. Other props go to SheetLayout.
  */
 const SheetForm = ({
   summary,
   submitLabel,
+  secondaryButtonProps,
   hasChanges,
   isPending,
   onSubmit,
@@ -42,7 +43,13 @@ const SheetForm = ({
           <>
             {summary}
             <ButtonRow>
-              <Button label="Cancel" variant="secondary" isDisabled={isPending} onPress={onClose} />
+              <Button
+                label="Cancel"
+                variant="secondary"
+                isDisabled={isPending}
+                onPress={onClose}
+                {...secondaryButtonProps}
+              />
               <Button label={submitLabel} isBusy={isPending} onPress={onSubmit} />
             </ButtonRow>
           </>

@@ -47,7 +47,7 @@ function formatDecimal(value, prefix) {
 
 /** Formats "-1659.84" as "−$1,659.84". A symbol that ends in a letter gets a no-break space. */
 export function formatAmount(amount, currencySymbol) {
-  return formatDecimal(amount, currencySymbol.replace(/\p{L}$/u, '$&\u00A0'));
+  return formatDecimal(amount, currencySymbol.replace(/\p{L}\.?$/u, '$&\u00A0'));
 }
 
 /** Formats like formatAmount, with a plus sign on a gain and a dash for null. */

@@ -30,6 +30,7 @@ test('converts between cents and amounts without loss', () => {
 test.each([
   ['1659.84', '$', '$1,659.84'],
   ['-1000000.00', '€', '−€1,000,000.00'],
+  ['5.00', 'Rs.', 'Rs.\u00A05.00'],
   ['5.00', 'CHF', 'CHF\u00A05.00'],
 ])('formats %s with the symbol %s as %s', (amount, currencySymbol, expected) => {
   expect(formatAmount(amount, currencySymbol)).toBe(expected);

@@ -1,8 +1,9 @@
 import { Keyboard, StyleSheet } from 'react-native';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useToday } from '../../hooks/useToday';
 import { useServices } from '../../services/ServicesContext';
 import { colors, spacing } from '../../theme/theme';
-import { formatIsoDate, formatRelativeDate, getToday, parseDate } from '../../utils/dates';
+import { formatIsoDate, formatRelativeDate, parseDate } from '../../utils/dates';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
@@ -16,7 +17,8 @@ const DateField = ({ ref, value, placeholder, onChange, onBlur, ...frameProps })
   const frameRef = usePickerFrameRef(ref);
   const picker = useDisclosure();
 
-  const date = value ?? getToday();
+  const today = useToday();
+  const date = value ?? today;
   const isPlaceholderShown = value === null && placeholder !== undefined;
   const text = isPlaceholderShown ? placeholder : formatRelativeDate(date);
 

@@ -33,7 +33,8 @@ const TextField = ({
 
   function startEditing() {
     setIsFocused(true);
-    frameRef.current.keepInView();
+    // autoFocus can fire before the ref is attached.
+    frameRef.current?.keepInView();
     onFocus?.();
   }
 

@@ -1,4 +1,4 @@
-import { countDaysBetween, getToday } from '../../utils/dates';
+import { countDaysBetween } from '../../utils/dates';
 import { formatCount, joinParts } from '../../utils/text';
 
 /** Returns "2019 Topps", or whichever part the card has. */
@@ -11,12 +11,9 @@ export function formatCardSet(card) {
   return joinParts([formatYearAndBrand(card), card.cardType]);
 }
 
-/** Formats the days from purchase to sale, or to today for an unsold card. */
-export function formatDaysHeld({ purchaseDate, sale }) {
-  return formatCount(
-    Math.max(countDaysBetween(purchaseDate, sale?.saleDate ?? getToday()), 0),
-    'day',
-  );
+/** Formats the days from purchase to sale, or to `today` for an unsold card. */
+export function formatDaysHeld({ purchaseDate, sale }, today) {
+  return formatCount(Math.max(countDaysBetween(purchaseDate, sale?.saleDate ?? today), 0), 'day');
 }
 
 export function getSportName(card) {

@@ -1,18 +1,14 @@
-import { FlatList, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import Button from '../../../components/Button';
 import ListPanel from '../../../components/ListPanel';
 import ListRow from '../../../components/ListRow';
+import ListSheet from '../../../components/ListSheet';
 import SectionHeader from '../../../components/SectionHeader';
-import Sheet from '../../../components/Sheet';
-import SheetLayout from '../../../components/SheetLayout';
 import SlideIn from '../../../components/SlideIn';
 import TextButton from '../../../components/TextButton';
 import { useToast } from '../../../components/ToastContext';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useThrottledPress } from '../../../hooks/useThrottledPress';
 import { useCommit } from '../../../store/useCommit';
-import { spacing } from '../../../theme/theme';
 import { formatAmount } from '../../../utils/money';
 import { formatCount } from '../../../utils/text';
 import { deleteCard } from '../../cards/cardsSlice';
@@ -64,28 +60,17 @@ const BatchEntries = () => {
           <TextButton label="Show all" onPress={allEntriesSheet.open} />
         )}
       </ListPanel>
-      <Sheet isVisible={allEntriesSheet.isVisible} onClose={allEntriesSheet.close}>
-        <SheetLayout
-          title={`${formatCount(cardIds.length, 'card')} added`}
-          subtitle={lotCaption}
-          isScrollable={false}
-          footer={<Button label="Close" variant="secondary" onPress={allEntriesSheet.close} />}
-        >
-          <FlatList
-            data={newestFirstIds}
-            keyExtractor={(cardId) => cardId}
-            renderItem={({ item }) => <BatchEntryRow cardId={item} onUndo={undoEntry} />}
-            windowSize={5}
-            contentContainerStyle={styles.list}
-          />
-        </SheetLayout>
-      </Sheet>
+      <ListSheet
+        isVisible={allEntriesSheet.isVisible}
+        title={`${formatCount(cardIds.length, 'card')} added`}
+        subtitle={lotCaption}
+        data={newestFirstIds}
+        keyExtractor={(cardId) => cardId}
+        renderItem={({ item }) => <BatchEntryRow cardId={item} onUndo={undoEntry} />}
+        onClose={allEntriesSheet.close}
+      />
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.gutter },
-});
 
 export default BatchEntries;

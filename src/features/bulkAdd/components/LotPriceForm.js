@@ -1,12 +1,10 @@
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
 import AmountField from '../../../components/fields/AmountField';
 import FormField from '../../../components/fields/FormField';
 import { useSchemaForm } from '../../../components/fields/useSchemaForm';
 import KeyValueRow from '../../../components/KeyValueRow';
 import Panel from '../../../components/Panel';
-import SheetLayout from '../../../components/SheetLayout';
+import SheetForm from '../../../components/SheetForm';
 import { useCommit } from '../../../store/useCommit';
 import { colors } from '../../../theme/theme';
 import { formatAmount } from '../../../utils/money';
@@ -49,18 +47,14 @@ const LotPriceForm = ({ lot, currencySymbol, onFinishLot, onClose }) => {
   const canFinish = !form.formState.isDirty && hasMembers;
 
   return (
-    <SheetLayout
+    <SheetForm
       title="One price for the lot"
-      footer={
-        <ButtonRow>
-          {canFinish ? (
-            <Button label="Finish lot" variant="secondary" onPress={onFinishLot} />
-          ) : (
-            <Button label="Cancel" variant="secondary" onPress={onClose} />
-          )}
-          <Button label="Set Price" isBusy={isPending} onPress={savePrice} />
-        </ButtonRow>
-      }
+      submitLabel="Set Price"
+      secondaryButtonProps={canFinish && { label: 'Finish lot', onPress: onFinishLot }}
+      hasChanges={form.formState.isDirty}
+      isPending={isPending}
+      onSubmit={savePrice}
+      onClose={onClose}
     >
       <AppText color={colors.textSecondary}>
         Cards you add from now on share this price evenly. A card with its own price keeps it.
@@ -75,7 +69,7 @@ const LotPriceForm = ({ lot, currencySymbol, onFinishLot, onClose }) => {
         onSubmitEditing={() => savePrice()}
       />
       {hasMembers && <LotBreakdown lot={lot} currencySymbol={currencySymbol} />}
-    </SheetLayout>
+    </SheetForm>
   );
 };
 
