@@ -3,12 +3,11 @@ import {
   getFSInfo,
   LibraryDirectoryPath,
   mkdir,
-  readDir,
   TemporaryDirectoryPath,
-  unlink,
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { PHOTO_DIRECTORY } from '../../features/photos/photoPaths';
+import { deleteMatchingEntries } from './deleteMatchingEntries';
 import { getAbsolutePath } from './photoFiles';
 
 const BUNDLE_ID = 'com.flipsleeve.app';
@@ -21,11 +20,6 @@ const PICKER_INBOX_NAME = `${BUNDLE_ID}-Inbox`;
 
 const isTemporaryEntry = ({ name }) => TEMPORARY_NAME.test(name) || name === PICKER_INBOX_NAME;
 
-async function deleteTemporaryEntries(directoryPath) {
-  const entries = await readDir(directoryPath);
-  await Promise.all(entries.filter(isTemporaryEntry).map(({ path }) => unlink(path)));
-}
-
 export const deviceStorage = {
   async prepareDirectories() {
     await mkdir(getAbsolutePath(PHOTO_DIRECTORY), EXCLUDED_FROM_ICLOUD);
@@ -36,8 +30,8 @@ export const deviceStorage = {
   },
 
   async deleteTemporaryFiles() {
-    await deleteTemporaryEntries(CachesDirectoryPath);
-    await deleteTemporaryEntries(TemporaryDirectoryPath);
+    await deleteMatchingEntries(CachesDirectoryPath, isTemporaryEntry);
+    await deleteMatchingEntries(TemporaryDirectoryPath, isTemporaryEntry);
   },
 
   async getFreeBytes() {
