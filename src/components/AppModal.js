@@ -1,7 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { Pressable, StyleSheet } from 'react-native';
 // The only import of react-native-modal, which calls InteractionManager, removed in React Native 0.87.
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useModalLifecycle } from '../hooks/useModalLifecycle';
 import { colors } from '../theme/theme';
 import KeyboardSafeView from './KeyboardSafeView';
 import { useIsMotionReduced } from './MotionContext';
@@ -17,40 +19,37 @@ const ANIMATIONS = {
  * `onClose` requests closing. iOS can present another modal, the camera or the share sheet only
  * from `onHidden`.
  */
-const AppModal = ({
-  isVisible,
-  onClose,
-  onShown,
-  onHidden,
-  animation = 'fade',
-  contentStyle,
-  children,
-}) => {
+const AppModal = ({ isVisible, onClose, onHidden, animation = 'fade', contentStyle, children }) => {
   const frame = useSafeAreaFrame();
   // react-native-animatable treats a duration of 0 as its default of one second.
   const durationMs = useIsMotionReduced() ? 1 : 200;
+  const lifecycleProps = useModalLifecycle(onHidden);
 
   return (
     <Modal
       {...ANIMATIONS[animation]}
+      {...lifecycleProps}
       isVisible={isVisible}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropColor={colors.backdrop}
       backdropOpacity={1}
+      // The default backdrop is an unlabelled, full-screen element for screen readers.
+      customBackdrop={
+        <Pressable accessible={false} aria-hidden onPress={onClose} style={styles.backdrop} />
+      }
       deviceHeight={frame.height}
       deviceWidth={frame.width}
       onBackButtonPress={onClose}
-      onBackdropPress={onClose}
-      onModalShow={onShown}
-      onModalHide={onHidden}
       statusBarTranslucent
       useNativeDriver
       style={styles.modal}
     >
-      <KeyboardSafeView style={contentStyle}>{children}</KeyboardSafeView>
+      {/* A modal covers the tab bar of the screen that renders it. */}
+      <BottomTabBarHeightContext value={undefined}>
+        <KeyboardSafeView style={contentStyle}>{children}</KeyboardSafeView>
+      </BottomTabBarHeightContext>
       <ToastHost />
     </Modal>
   );
@@ -58,6 +57,7 @@ const AppModal = ({
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { backgroundColor: colors.backdrop, flex: 1 },
 });
 
 export default AppModal;

@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../hooks/useBottomInset';
 
 /**
  * Fills its parent, which must start at the top of the window, and keeps `children` above the
@@ -8,10 +9,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
  */
 const KeyboardSafeView = ({ style, children }) => {
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.container, { paddingTop: insets.top }, style]}
     >
       {children}
