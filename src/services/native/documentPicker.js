@@ -1,10 +1,20 @@
-import { moveFile, readFile, unlink } from '@dr.pogodin/react-native-fs';
+import { moveFile, unlink } from '@dr.pogodin/react-native-fs';
 import { errorCodes, keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
 import noop from 'lodash/noop';
 import { getAbsoluteCachePath } from './cacheFiles';
 
 // A fixed ASCII name, because react-native-fs does not percent-decode paths.
 const COPY_NAME = 'picked-file';
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
+const getFileUri = (path) => encodeURI(`file://${path}`);
+
+/** fetch decodes natively. readFile of react-native-fs blocks the JavaScript thread for seconds. */
+async function readUtf8File(path) {
+  const response = await fetch(getFileUri(path));
+  // For invalid UTF-8, Android inserts replacement characters and iOS returns no text.
+  return (await response.text()) ?? REPLACEMENT_CHARACTER;
+}
 
 /** Resolves to the first result of a picker call, or to null if the user cancels it. */
 async function getFirstResult(resultsPromise) {
@@ -44,7 +54,7 @@ export const documentPicker = {
 
   async readText(file) {
     // On Android, keepLocalCopy fails for an empty file.
-    return file.size === 0 ? '' : runWithLocalCopy(file, (path) => readFile(path, 'utf8'));
+    return file.size === 0 ? '' : runWithLocalCopy(file, readUtf8File);
   },
 
   copyToCache: (file, cachePath) =>
@@ -53,7 +63,7 @@ export const documentPicker = {
   async saveFile(cachePath, mimeType) {
     const savedFile = await getFirstResult(
       saveDocuments({
-        sourceUris: [encodeURI(`file://${getAbsoluteCachePath(cachePath)}`)],
+        sourceUris: [getFileUri(getAbsoluteCachePath(cachePath))],
         fileName: cachePath.split('/').at(-1),
         mimeType,
         copy: true,
