@@ -50,7 +50,8 @@ import { createContext, useContext } from 'react';
  *
  * @typedef {object} DocumentPicker
  * @property {() => Promise<PickedFile | null>} pickFile Resolves to null when cancelled.
- * @property {(file: PickedFile) => Promise<string>} readText Invalid UTF-8 becomes U+FFFD.
+ * @property {(file: PickedFile) => Promise<string>} readText The result contains U+FFFD if the
+ *   file is not valid UTF-8.
  * @property {(file: PickedFile, cachePath: string) => Promise<void>} copyToCache A PickedFile can
  *   be read or copied only once.
  * @property {(cachePath: string, mimeType: string) => Promise<boolean>} saveFile Saves a copy where

@@ -1,7 +1,7 @@
 import { mixed } from 'yup';
 import { getToday } from './dates';
 import { parseAmount } from './parseAmount';
-import { cleanText } from './text';
+import { cleanText, isTooLong } from './text';
 
 /**
  * Creates a yup schema that casts and validates typed text with one parser.
@@ -28,7 +28,7 @@ export function createTextSchema({ maxLength, requiredMessage }) {
     if (text === '' && requiredMessage) {
       return { error: requiredMessage };
     }
-    if ([...text].length > maxLength) {
+    if (isTooLong(text, maxLength)) {
       return { error: `Use ${maxLength} characters or fewer.` };
     }
     return { value: text };
@@ -58,7 +58,7 @@ export function createAmountSchema({
 /**
  * A date that is not in the future. Blank becomes the day of validation, so a form left open
  * overnight saves the new day. `getLimitError(date)` returns the message for a date that breaks a
- * further rule. `storedDate` is always valid, although it is in the future after a flight west.
+ * further rule. `storedDate` is always valid, even if a time zone change has put it in the future.
  */
 export function createDateSchema({ storedDate, getLimitError } = {}) {
   return createParsedSchema((text) => {

@@ -4,9 +4,15 @@ import { formatInteger } from './text';
 
 export const MAX_AMOUNT = 1000000;
 
-const CURRENCY =
-  '(?:(?:[a-z]{1,2} ?)?[$€£¥₹₩₱₽₺₪฿]|usd|cad|aud|nzd|mxn|eur|gbp|chf|jpy|sek|nok|dkk|kr|zł)';
-const CURRENCY_AFFIX = new RegExp(`^${CURRENCY}\\s*|\\s*${CURRENCY}$`, 'gi');
+// A cent sign is left in the text, so that "50¢" is refused and not read as 50.00.
+const CURRENCY_SIGN = '[$£¥฿\\u20A0-\\u20BF]';
+const CURRENCY_NAME =
+  'usd|cad|aud|nzd|mxn|eur|gbp|chf|jpy|sek|nok|dkk|kr\\.?|zł|kč|ft|rm|rs\\.?|s/';
+// Letters may precede a leading sign ("US $5"), but not a trailing one ("1.5k€").
+const CURRENCY_AFFIX = new RegExp(
+  `^(?:(?:[a-z]{1,3} ?)?${CURRENCY_SIGN}|${CURRENCY_NAME})\\s*|\\s*(?:${CURRENCY_SIGN}|${CURRENCY_NAME})$`,
+  'gi',
+);
 const NEGATIVE_NUMBER = /^\D*[-−–]\D*\d|^\D*\(.*\d.*\)$/;
 // "1,234" and "1.250": the separator could mark decimals or thousands.
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;

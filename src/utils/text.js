@@ -1,24 +1,41 @@
 import deburr from 'lodash/deburr';
 
-/** Trims `text`, collapses runs of whitespace and drops zero-width spaces. */
+const ACCENT_OR_NON_ASCII = /[`\u0080-\uFFFF]/;
+
+/** Trims `text`, collapses whitespace, and drops zero-width spaces and replacement characters. */
 export function cleanText(text) {
   return text
     .normalize('NFC')
-    .replace(/\u200B/g, '')
+    .replace(/[\u200B\uFFFD]/g, '')
     .replace(/\s+/g, ' ')
     .trim();
 }
 
 /** Returns `text` without case, accents or typographic apostrophes, for search and comparison. */
 export function normalizeText(text) {
+  // The first search normalizes every card, and most names need only the case folded.
+  if (!ACCENT_OR_NON_ASCII.test(text)) {
+    return text.toLowerCase();
+  }
   return deburr(text.normalize('NFD'))
     .toLowerCase()
     .replace(/[‘’ʼ`´]/g, "'");
 }
 
+/** Normalizes `text` and drops the punctuation that people skip: "cj" finds "C.J.". */
+export function normalizeSearchText(text) {
+  return normalizeText(text).replace(/[.,']/g, '');
+}
+
 /** Splits a search query into normalized terms. */
 export function splitQuery(query) {
-  return normalizeText(cleanText(query)).split(' ').filter(Boolean);
+  return normalizeSearchText(cleanText(query)).split(' ').filter(Boolean);
+}
+
+/** Returns whether `text` has more than `maxLength` code points. */
+export function isTooLong(text, maxLength) {
+  // Counting code points is slow, and needed only when there are too many UTF-16 units.
+  return text.length > maxLength && [...text].length > maxLength;
 }
 
 /** Inserts thousands separators into a non-negative integer or a string of digits. */

@@ -2,13 +2,12 @@
 // depend on the clock, and take a second for 5,000 cards.
 import { convertToAmount, convertToCents } from '../../utils/money';
 import { MAX_AMOUNT } from '../../utils/parseAmount';
+import { isTooLong } from '../../utils/text';
 import { CONDITIONS, EventType, SPORTS, Status } from '../cards/cardModel';
 import { MAX_LENGTHS } from '../cards/cardSchema';
+import { MAX_FIXED_AMOUNT, MAX_PERCENT } from '../feeProfiles/feeProfileSchema';
 import { isPhotoPath } from '../photos/photoPaths';
 import { MAX_SYMBOL_LENGTH } from '../settings/currencySymbols';
-
-const MAX_FEE_PERCENT = 50;
-const MAX_FIXED_FEE = 100;
 
 const AMOUNT = /^(0|[1-9]\d*)\.\d\d$/;
 const PERCENT = /^(0|[1-9]\d*)(\.\d+)?$/;
@@ -22,9 +21,7 @@ const allowNull = (isValid) => (value) => value === null || isValid(value);
 const createEnumRule = (values) => (value) => values.includes(value);
 const createDecimalRule = (pattern, max) => (value) =>
   isString(value) && pattern.test(value) && Number(value) <= max;
-// Counting code points is slow, and only needed for text with more UTF-16 units than `maxLength`.
-const createTextRule = (maxLength) => (value) =>
-  isString(value) && (value.length <= maxLength || [...value].length <= maxLength);
+const createTextRule = (maxLength) => (value) => isString(value) && !isTooLong(value, maxLength);
 
 function createRequiredTextRule(maxLength) {
   const isText = createTextRule(maxLength);
@@ -32,8 +29,8 @@ function createRequiredTextRule(maxLength) {
 }
 
 const isAmount = createDecimalRule(AMOUNT, MAX_AMOUNT);
-const isFeePercent = createDecimalRule(PERCENT, MAX_FEE_PERCENT);
-const isFixedFee = createDecimalRule(AMOUNT, MAX_FIXED_FEE);
+const isFeePercent = createDecimalRule(PERCENT, MAX_PERCENT);
+const isFixedFee = createDecimalRule(AMOUNT, MAX_FIXED_AMOUNT);
 const isYear = (value) => Number.isInteger(value) && value >= 1000 && value <= 9999;
 
 // A day that does not exist, such as February 30, does not survive the round trip.
@@ -64,7 +61,10 @@ export const CARD_RULES = {
   createdAt: isTimestamp,
   updatedAt: isTimestamp,
   sale: (sale, card) => (sale !== null) === (card.status === Status.Sold),
-  events: (events) => Array.isArray(events) && events.length > 0,
+  events: (events, card) =>
+    Array.isArray(events) &&
+    events.length > 0 &&
+    (events.at(-1)?.type === EventType.Sold) === (card.sale !== null),
   importKey: (value) => value === undefined || isString(value),
 };
 

@@ -29,6 +29,13 @@ test('counts the length of text in code points, as the form does', async () => {
   await expect(validateBackup(backup)).resolves.toBeUndefined();
 });
 
+test('rejects an unsold card whose history ends with a sale', async () => {
+  const backup = buildBackup();
+  Object.assign(backup.cards[0], { status: 'Inventory', sale: null });
+
+  await expect(validateBackup(backup)).rejects.toThrow('card.events');
+});
+
 test.each([
   ['createdAt', '2027-01-09'],
   ['cards.0.id', 7],

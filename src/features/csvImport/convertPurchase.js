@@ -1,5 +1,6 @@
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
+import { isTooLong } from '../../utils/text';
 import { createCardSchema, MAX_LENGTHS } from '../cards/cardSchema';
 import { CellError } from './cells/CellError';
 import { parseConditionCells } from './cells/conditionCells';
@@ -14,8 +15,6 @@ function joinCardType({ cardType, variation, parallel, cardNumber }) {
   const numberText = cardNumber && removeZeroFraction(cardNumber).replace(/^#?/, '#');
   return [cardType, variation, parallel, numberText].filter(Boolean).join(' ');
 }
-
-const isTooLong = (text, maxLength) => text.length > maxLength && [...text].length > maxLength;
 
 function shortenText(text, maxLength) {
   const keptCharacters = [...text].slice(0, maxLength - 1);

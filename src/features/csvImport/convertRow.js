@@ -40,6 +40,15 @@ const MAX_QUOTED_LENGTH = 32;
 
 const EXTRA_CELLS_CAUSE = 'Has more cells than there are columns. Look for a stray comma';
 
+/** Returns an amount such as "$1,250.00" whose unquoted comma split it into two cells, if any. */
+function findSplitAmount(rawCells) {
+  const index = rawCells.findIndex(
+    (text, cellIndex) =>
+      /^[$€£][1-9]\d{0,2}$/.test(text) && /^\d{3}(\.\d\d)?$/.test(rawCells[cellIndex + 1]),
+  );
+  return index === -1 ? null : `${rawCells[index]},${rawCells[index + 1]}`;
+}
+
 function assertNoFormulaError(cells) {
   const field = FREE_TEXT_FIELDS.find((name) => FORMULA_ERROR.test(cells[name]));
   if (field) {
@@ -96,6 +105,11 @@ export function createRowConverter({ table, columns, format, feeProfiles }) {
     }
     if (hasExtraCells(rawCells)) {
       return { failedRow: { rowNumber, name, cause: EXTRA_CELLS_CAUSE } };
+    }
+    const splitAmount = table.delimiter === ',' && findSplitAmount(rawCells);
+    if (splitAmount) {
+      const cause = `"${splitAmount}" could be one amount or two. Remove the comma, or give both a currency sign`;
+      return { failedRow: { rowNumber, name, cause } };
     }
     try {
       return { entry: createEntry(rowNumber, cells) };

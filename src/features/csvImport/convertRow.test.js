@@ -108,19 +108,35 @@ test('reports a row whose unquoted comma moves its cells', async () => {
   expect(failedRows).toMatchObject([{ rowNumber: 3, cause: expect.stringMatching(/more cells/) }]);
 });
 
-test.each(['Total,,,12', 'TOTALS:,2,,12', ',,Grand total,12', 'March subtotal,,,12'])(
-  'skips the total row "%s"',
-  async (row) => {
-    expect(await importCsv(['Player,Set,Date Bought,Cost', row])).toMatchObject({
-      cards: [],
-      skippedRows: [{ rowNumber: 2 }],
-    });
-  },
-);
+test('reports an unquoted thousands comma in a row with a missing last cell', async () => {
+  const { failedRows } = await importCsv(['Player,Cost,Sold For', 'B,$1,250.00']);
 
-test.each(['Total,,2026-03-14,12', 'J. Rivera,Topps Total,,12', 'A. Totaller,,,12'])(
-  'imports the card "%s"',
-  async (row) => {
-    expect((await importCsv(['Player,Set,Date Bought,Cost', row])).cards).toHaveLength(1);
-  },
-);
+  expect(failedRows).toMatchObject([
+    { cause: expect.stringContaining('"$1,250.00" could be one amount or two') },
+  ]);
+});
+
+test.each([
+  'Total,,,12',
+  'TOTALS:,2,,12',
+  ',,Grand total,12',
+  'March subtotal,,,12',
+  'Grand Total Spent,,,12',
+  '2026 Total Cost,,,12',
+  'Total,,2026-03-14,12',
+])('skips the total row "%s"', async (row) => {
+  expect(await importCsv(['Player,Set,Date Bought,Cost', row])).toMatchObject({
+    cards: [],
+    skippedRows: [{ rowNumber: 2 }],
+  });
+});
+
+test.each([
+  '2005 Topps Total,,,12',
+  'Net Marvels M. Hale,,,12',
+  'Total,Prizm,,12',
+  'J. Rivera,Topps Total,,12',
+  'A. Totaller,,,12',
+])('imports the card "%s"', async (row) => {
+  expect((await importCsv(['Player,Set,Date Bought,Cost', row])).cards).toHaveLength(1);
+});

@@ -45,7 +45,7 @@ const textArbitrary = fc
     fc.string({ unit: 'grapheme', maxLength: 8 }),
   )
   .map(cleanText)
-  .filter((text) => text !== '' && !text.includes('\uFFFD'));
+  .filter((text) => text !== '');
 
 const amountArbitrary = fc
   .oneof(fc.constant(0), fc.nat(5000), fc.nat(100000000))

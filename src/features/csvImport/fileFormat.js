@@ -1,6 +1,6 @@
 import { mapInBatches } from '../../utils/mapInBatches';
 import { parseAmount } from '../../utils/parseAmount';
-import { DateOrder, getDateReadings } from './cells/dateCell';
+import { DateOrder, parseDateCandidates } from './cells/dateCell';
 import { AMOUNT_FIELDS, DATE_FIELDS } from './importFields';
 
 /**
@@ -30,7 +30,7 @@ function classifyAmount(text) {
 }
 
 function classifyDate(text) {
-  const readings = getDateReadings(text);
+  const readings = parseDateCandidates(text);
   if (readings === null) {
     return { text };
   }

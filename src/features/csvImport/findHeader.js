@@ -9,7 +9,7 @@ const SEARCHED_ROW_COUNT = 50;
 const MIN_KNOWN_HEADER_COUNT = 2;
 const NUMBER_OR_DATE = /^\W*\d[\d\W]*$/;
 
-function rateRow(cells) {
+function scoreHeaderRow(cells) {
   const filledCells = cells.filter((cell) => cell.trim() !== '');
   const knownCount = countKnownHeaders(filledCells);
   const isRecognized = knownCount >= MIN_KNOWN_HEADER_COUNT;
@@ -31,7 +31,7 @@ export function findHeader(text) {
   const searchedText = text.slice(0, SEARCHED_TEXT_LENGTH);
   const candidates = DELIMITERS.flatMap((delimiter) =>
     Papa.parse(searchedText, { delimiter, newline: '\n', preview: SEARCHED_ROW_COUNT })
-      .data.map((cells, index) => ({ delimiter, rowNumber: index + 1, ...rateRow(cells) }))
+      .data.map((cells, index) => ({ delimiter, rowNumber: index + 1, ...scoreHeaderRow(cells) }))
       .filter((row) => row.isCandidate),
   );
   return orderBy(candidates, ['knownCount', 'filledCount'], ['desc', 'desc'])[0];

@@ -1,5 +1,11 @@
 import { mapInBatches } from '../../utils/mapInBatches';
-import { parseImportKey } from './importKey';
+import { hashPurchase, parseImportKey } from './importKey';
+
+const BLANK_FIELD_SETS = [
+  { purchasePrice: null },
+  { purchaseDate: null },
+  { purchasePrice: null, purchaseDate: null },
+];
 
 /** Adds `amount` to the count of `key` in the Map `counts`, and returns the previous count. */
 function addCount(counts, key, amount) {
@@ -66,17 +72,37 @@ export async function findNewEntries(entries, storedCards, signal) {
     const matchedCount = takeCount(countsByDetailKey, detailKey, countWithoutId);
     return countWithoutId - takeCount(countsByHash, purchaseHash, matchedCount);
   }
-  const unmatchedCounts = await mapInBatches(entries, matchByDetails, { signal });
+  const countsAfterDetails = await mapInBatches(entries, matchByDetails, { signal });
 
-  function matchByHash(entry, entryIndex) {
-    const unmatchedCount = unmatchedCounts[entryIndex];
-    const matchedCount = takeCount(countsByHash, entry.purchaseHash, unmatchedCount);
+  function matchByHash({ purchaseHash }, entryIndex) {
+    const count = countsAfterDetails[entryIndex];
+    return count - takeCount(countsByHash, purchaseHash, count);
+  }
+  const countsAfterHash = await mapInBatches(entries, matchByHash, { signal });
+
+  // The user may have filled in a cost or date that was blank at the earlier import.
+  const hasUnmatchedCards = [...countsByHash.values()].some((count) => count > 0);
+  function matchByBlankCells({ fields }, count) {
+    let unmatchedCount = count;
+    for (const blankFields of BLANK_FIELD_SETS) {
+      if (hasUnmatchedCards && unmatchedCount > 0) {
+        unmatchedCount -= takeCount(
+          countsByHash,
+          hashPurchase({ ...fields, ...blankFields }),
+          unmatchedCount,
+        );
+      }
+    }
+    return unmatchedCount;
+  }
+
+  function reduceEntry(entry, entryIndex) {
     const id = storedIds.has(entry.id) ? null : entry.id;
-    const quantity = unmatchedCount - matchedCount + (id === null ? 0 : 1);
+    const quantity = matchByBlankCells(entry, countsAfterHash[entryIndex]) + (id === null ? 0 : 1);
     const firstOccurrenceIndex = addCount(nextOccurrenceIndexes, entry.purchaseHash, quantity);
     return { ...entry, id, quantity, firstOccurrenceIndex };
   }
-  const reducedEntries = await mapInBatches(entries, matchByHash, { signal });
+  const reducedEntries = await mapInBatches(entries, reduceEntry, { signal });
 
   return reducedEntries.filter((entry) => entry.quantity > 0);
 }

@@ -44,6 +44,8 @@ test('adds a fixed row that now repeats the purchase of a later row', async () =
 test.each([
   ['sorted', [SOLD_ROW, ROW, 'A,1,,'], ['A,1,,', ROW, SOLD_ROW]],
   ['saved with other spellings', [ROW], ['j. rivera ,$12.5,3/14/26,']],
+  ['given a missing cost', ['J. Rivera,,2026-03-14,'], [ROW]],
+  ['given a missing cost and date', ['J. Rivera,,,'], [ROW]],
   ['given a sale', [ROW], [SOLD_ROW]],
 ])('adds nothing after the rows are %s', async (title, firstRows, secondRows) => {
   expect((await importTwice(firstRows, secondRows)).cards).toEqual([]);

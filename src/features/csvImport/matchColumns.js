@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues';
-import { getDateReadings } from './cells/dateCell';
+import { parseDateCandidates } from './cells/dateCell';
 import { getKeyword } from './cells/keywords';
 import { IMPORT_FIELDS } from './importFields';
 
@@ -32,7 +32,7 @@ function getColumnKeyword({ headers, rows }, columnIndex) {
     return keyword;
   }
   const numericRow = rows.find(({ cells }) => /\d/.test(cells[columnIndex] ?? ''));
-  return numericRow && getDateReadings(numericRow.cells[columnIndex]) ? 'solddate' : keyword;
+  return numericRow && parseDateCandidates(numericRow.cells[columnIndex]) ? 'solddate' : keyword;
 }
 
 /**

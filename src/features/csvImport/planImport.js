@@ -90,10 +90,10 @@ export function planImport(conversion, answers) {
   const openQuestions = questions.filter(({ name }) => answers[name] === undefined);
   const isOpen = (name) => openQuestions.some((question) => question.name === name);
 
-  const canCompareDates = !isOpen('dateOrder');
+  const isDateOrderKnown = !isOpen('dateOrder');
   const [conflictingEntries, entries] = partition(
     newEntries,
-    (entry) => canCompareDates && isSoldBeforePurchase(entry, answers),
+    (entry) => isDateOrderKnown && isSoldBeforePurchase(entry, answers),
   );
   const dateConflicts = describeDateConflicts(conflictingEntries, answers);
   const cardCount = sumBy(entries, 'quantity');

@@ -5,7 +5,7 @@ import { formatDate } from '../../utils/dates';
 import { formatAmount } from '../../utils/money';
 import { formatCount, formatInteger } from '../../utils/text';
 import { CONDITION_OPTIONS, SPORT_OPTIONS } from '../cards/cardOptions';
-import { DateOrder, getDateReadings } from './cells/dateCell';
+import { DateOrder, parseDateCandidates } from './cells/dateCell';
 import { parseAmountCell } from './cells/numberCells';
 import { IMPORT_FIELDS } from './importFields';
 
@@ -21,7 +21,7 @@ function formatRowNumbers(entries) {
 }
 
 function getDateOrderField(example) {
-  const { monthFirst, dayFirst } = getDateReadings(example);
+  const { monthFirst, dayFirst } = parseDateCandidates(example);
   return {
     component: SelectField,
     label: 'Date order',

@@ -8,6 +8,7 @@ import { createQuoteRefusal, MAX_CARD_COUNT, REFUSALS } from './refusals';
  * @typedef {object} Table
  * @property {string[]} headers
  * @property {Row[]} rows The rows under the header that are not blank.
+ * @property {string} delimiter
  * @property {number} rowWidth The largest number of cells in a well-formed row.
  *
  * @typedef {{ rowNumber: number, cells: string[] }} Row `rowNumber` is as a spreadsheet shows it.
@@ -64,12 +65,13 @@ function parseRows(text, delimiter, { onProgress, signal } = {}) {
   });
 }
 
-function createTable(headerCells, rows) {
+function createTable(headerCells, rows, delimiter) {
   // Some exports end every row but the header with a delimiter.
   const minRowWidth = min(rows.map((row) => row.cells.length));
   return {
     headers: headerCells.map(cleanText),
     rows,
+    delimiter,
     rowWidth: Math.max(headerCells.length, minRowWidth),
   };
 }
@@ -95,5 +97,5 @@ export async function readTable(fileText, batchOptions) {
   const [headerRow, ...dataRows] = rows.filter((row) => row.rowNumber >= header.rowNumber);
   return dataRows.length === 0
     ? { refusal: REFUSALS.noRows }
-    : { table: createTable(headerRow.cells, dataRows) };
+    : { table: createTable(headerRow.cells, dataRows, delimiter) };
 }

@@ -5,8 +5,8 @@ import { parsePercent } from '../../utils/parseAmount';
 import { normalizeText } from '../../utils/text';
 
 const MAX_NAME_LENGTH = 40;
-const MAX_PERCENT = 50;
-const MAX_FIXED_AMOUNT = 100;
+export const MAX_PERCENT = 50;
+export const MAX_FIXED_AMOUNT = 100;
 
 export function parseFeePercent(text) {
   return text === '' ? { error: 'Enter the percent. 0 is OK.' } : parsePercent(text, MAX_PERCENT);

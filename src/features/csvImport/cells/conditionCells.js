@@ -16,6 +16,9 @@ const CONDITIONS_BY_KEYWORD = createKeywordMap({
   'Raw-Excellent': ['Excellent', 'EX', 'EX-MT', 'EX-NM'],
   'Raw-Played': [
     'Played',
+    'Lightly Played',
+    'Moderately Played',
+    'Heavily Played',
     'LP',
     'MP',
     'HP',
@@ -32,10 +35,12 @@ const CONDITIONS_BY_KEYWORD = createKeywordMap({
 
 const UNGRADED_PREFIX = /^(raw|ungraded|notgraded|none$|no$)+/;
 const GRADER_NAME = /^(psa|bgs|bvg|sgc|cgc|csg|hga|tag|gma|isa)(?:[ .-]+|(?=\d)|$)/i;
-const GRADE_VALUE = /(^| )(10|[1-9](\.5)?)\b(?![.,])|^(auth|pristine)/i;
+// "9.5", or a number after one word ("KSA 9") or after a condition ("Gem Mint 10").
+const GRADE_VALUE = /^((gem |near )?[a-z+-]+ )?(10|[1-9](\.5)?)$|^(auth|pristine)/i;
 
-/** Returns the keyword of `text` without a leading "Raw", so that "Raw" alone gives ''. */
-const getConditionKeyword = (text) => getKeyword(text).replace(UNGRADED_PREFIX, '');
+/** Returns the keyword of `text` without a leading "Raw" or the abbreviation in "Near Mint (NM)". */
+const getConditionKeyword = (text) =>
+  getKeyword(text.replace(/^(?!raw)(.+) \([A-Z-]+\)$/i, '$1')).replace(UNGRADED_PREFIX, '');
 
 /** Turns "psa10" into "PSA 10", "8,5" into "8.5" and "9.0" into "9". */
 function formatGrade(text) {
@@ -75,7 +80,7 @@ export function parseConditionCells(cells) {
     return { condition, gradeLabel: '' };
   }
   const grade = formatGrade(cells[field]);
-  const isGrade = condition || GRADER_NAME.test(grade) || GRADE_VALUE.test(grade);
+  const isGrade = grader || GRADER_NAME.test(grade) || GRADE_VALUE.test(grade);
   if (!isGrade || UNGRADED_PREFIX.test(getKeyword(grade))) {
     throw new CellError(field, 'is not a condition or a grade');
   }

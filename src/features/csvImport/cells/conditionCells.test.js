@@ -12,6 +12,7 @@ test.each([
   [{ condition: 'Near Mint', grade: 'PSA 7' }, 'PSA 7'],
   [{ condition: 'Graded', grade: 'Black label' }, 'Black label'],
   [{ condition: 'Graded' }, ''],
+  [{ grade: 'Gem Mint 10' }, 'Gem Mint 10'],
 ])('reads %j as Graded "%s"', (cells, gradeLabel) => {
   expect(parseCells(cells)).toEqual({ condition: 'Graded', gradeLabel });
 });
@@ -21,6 +22,9 @@ test.each([
   [{ grade: 'NM' }, 'Raw-NearMint'],
   [{ grade: 'Raw', condition: 'excellent' }, 'Raw-Excellent'],
   [{ grader: 'None', condition: 'Mint' }, 'Raw-Mint'],
+  [{ condition: 'Near Mint (NM)' }, 'Raw-NearMint'],
+  [{ condition: 'Raw (NM)' }, 'Raw-NearMint'],
+  [{ condition: 'Lightly Played' }, 'Raw-Played'],
   [{ condition: 'VG' }, 'Raw-Played'],
   [{ grade: 'Raw' }, null],
   [{ condition: 'Ungraded' }, null],
@@ -29,6 +33,9 @@ test.each([
   expect(parseCells(cells)).toEqual({ condition, gradeLabel: '' });
 });
 
-test.each(['Creased', 'Raw 9', 'Not mint', '11', 'NaN'])('rejects "%s"', (condition) => {
-  expect(() => parseCells({ condition })).toThrow('is not a condition or a grade');
-});
+test.each(['Creased', 'Raw 9', 'Not mint', '11', 'NaN', '2 soft corners', '8/10'])(
+  'rejects "%s"',
+  (condition) => {
+    expect(() => parseCells({ condition })).toThrow('is not a condition or a grade');
+  },
+);

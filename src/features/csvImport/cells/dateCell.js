@@ -54,7 +54,7 @@ const parseSpelling = memoize((dateText, { pattern, dayFirstPattern }) => {
  *
  * @returns {{ monthFirst: string | null, dayFirst: string | null } | null}
  */
-export function getDateReadings(text) {
+export function parseDateCandidates(text) {
   const dateText = simplifyDate(text);
   if (SERIAL_DATE.test(dateText)) {
     const date = formatIsoDate(addDays(parseDate(SERIAL_DATE_EPOCH), Number(dateText)));
@@ -71,7 +71,7 @@ export function getDateReadings(text) {
  * @returns {{ value: string } | { error: string }}
  */
 export function parseDateCell(text, dateOrder) {
-  const readings = getDateReadings(text);
+  const readings = parseDateCandidates(text);
   if (readings === null) {
     return { error: 'is not a date' };
   }
