@@ -1,36 +1,44 @@
 // Checks structure only. The form schema is too slow for a launch, and its date rules would lock
 // the user out after a clock change.
-import { CONDITION_LABELS, EventType, SPORT_ICONS, Status } from '../features/cards/cardModel';
+import { CONDITIONS, EventType, SPORTS, Status } from '../features/cards/cardModel';
 
-const isString = (value) => typeof value === 'string';
-const isObject = (value) => typeof value === 'object' && value !== null;
-const isDecimal = (value) => typeof value === 'string' && value !== '' && Number.isFinite(+value);
+// These checks run for every card at every launch, so they make as few function calls as they can.
+// Metro's inline requires would add one to each use of an imported name.
+const SPORT_SET = new Set(SPORTS);
+const CONDITION_SET = new Set(CONDITIONS);
+const EVENT_TYPE_SET = new Set(Object.values(EventType));
+const { Inventory, Listed, Sold } = Status;
 
-const isEvent = (event) => EventType[event?.type] !== undefined && isString(event.at);
+const isDecimal = (value) => typeof value === 'string' && value !== '' && isFinite(value);
+
+const isEvent = (event) => EVENT_TYPE_SET.has(event?.type) && typeof event.at === 'string';
 
 const isSale = (sale) =>
   isDecimal(sale?.salePrice) &&
+  isDecimal(sale.profit) &&
   isDecimal(sale.feeAmount) &&
   isDecimal(sale.shippingCost) &&
-  isDecimal(sale.profit) &&
-  isString(sale.platformNameAtSale) &&
-  isString(sale.saleDate);
+  typeof sale.platformNameAtSale === 'string' &&
+  typeof sale.saleDate === 'string';
 
 const isCard = (card) =>
-  isString(card?.id) &&
-  isString(card.playerName) &&
-  isString(card.brand) &&
-  isString(card.cardType) &&
-  SPORT_ICONS[card.sport] !== undefined &&
-  CONDITION_LABELS[card.condition] !== undefined &&
+  typeof card?.id === 'string' &&
+  typeof card.playerName === 'string' &&
+  typeof card.brand === 'string' &&
+  typeof card.cardType === 'string' &&
+  SPORT_SET.has(card.sport) &&
+  CONDITION_SET.has(card.condition) &&
   isDecimal(card.purchasePrice) &&
-  isString(card.purchaseDate) &&
-  (card.photoPath === null || isString(card.photoPath)) &&
-  Status[card.status] !== undefined &&
-  (card.status === Status.Sold ? isSale(card.sale) : card.sale === null) &&
+  typeof card.purchaseDate === 'string' &&
+  (card.photoPath === null || typeof card.photoPath === 'string') &&
+  (card.sale === null
+    ? card.status === Inventory || card.status === Listed
+    : card.status === Sold && isSale(card.sale)) &&
   Array.isArray(card.events) &&
   card.events.every(isEvent);
 
+const isString = (value) => typeof value === 'string';
+const isObject = (value) => typeof value === 'object' && value !== null;
 const isFeeProfile = (profile) =>
   isString(profile?.id) &&
   isString(profile.name) &&

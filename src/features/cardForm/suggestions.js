@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { cleanText, normalizeText } from '../../utils/text';
-import { getSearchKey } from '../cards/cardSearch';
+import { cleanText, normalizeSearchText } from '../../utils/text';
 import { selectCards } from '../cards/cardSelectors';
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -32,10 +31,15 @@ const BUILT_IN_TEXTS = { playerName: [], brand: COMMON_BRANDS, cardType: [] };
 
 /** Returns one { key, text, useCount } per distinct value of `fieldName`, in its newest spelling. */
 function countFieldValues(cards, fieldName) {
-  const entriesByKey = new Map();
+  // Counting exact texts first means that each spelling is normalized once.
+  const useCountsByText = new Map();
+  for (const { [fieldName]: text } of [...cards].reverse()) {
+    useCountsByText.set(text, (useCountsByText.get(text) ?? 0) + 1);
+  }
 
+  const entriesByKey = new Map();
   function addText(text, useCount) {
-    const key = getSearchKey(text);
+    const key = normalizeSearchText(text);
     const entry = entriesByKey.get(key);
     if (entry) {
       entry.useCount += useCount;
@@ -43,8 +47,7 @@ function countFieldValues(cards, fieldName) {
       entriesByKey.set(key, { key, text, useCount });
     }
   }
-
-  [...cards].reverse().forEach((card) => addText(card[fieldName], 1));
+  useCountsByText.forEach((useCount, text) => addText(text, useCount));
   BUILT_IN_TEXTS[fieldName].forEach((text) => addText(text, 0));
   return [...entriesByKey.values()];
 }
@@ -57,10 +60,10 @@ const selectFieldValueCounts = createSelector(
 /** Selects the most used values of `fieldName` that have a word starting with `typedText`. */
 export function selectSuggestions(state, fieldName, typedText) {
   const text = cleanText(typedText);
-  if (text === '' || !(fieldName in BUILT_IN_TEXTS)) {
+  const prefix = normalizeSearchText(text);
+  if (prefix === '' || !(fieldName in BUILT_IN_TEXTS)) {
     return [];
   }
-  const prefix = normalizeText(text);
   const wordPrefix = ` ${prefix}`;
   return selectFieldValueCounts(state, fieldName)
     .filter(

@@ -1,14 +1,14 @@
-import sortBy from 'lodash/sortBy';
-import { normalizeText, splitQuery } from '../../utils/text';
+import { normalizeSearchText, splitQuery } from '../../utils/text';
 
-// Names repeat across cards and across keystrokes, and normalizing costs far more than a lookup.
-const searchKeysByText = new Map();
+// Cards are immutable, so a key stays valid, and it is collected with its card.
+const searchKeysByCard = new WeakMap();
 
-export function getSearchKey(text) {
-  let searchKey = searchKeysByText.get(text);
+/** Returns the normalized player and brand. No term contains the line break between them. */
+export function getSearchKey(card) {
+  let searchKey = searchKeysByCard.get(card);
   if (searchKey === undefined) {
-    searchKey = normalizeText(text);
-    searchKeysByText.set(text, searchKey);
+    searchKey = normalizeSearchText(`${card.playerName}\n${card.brand}`);
+    searchKeysByCard.set(card, searchKey);
   }
   return searchKey;
 }
@@ -16,23 +16,7 @@ export function getSearchKey(text) {
 /** Returns the cards whose player or brand contains every term of `query`. */
 export function searchCards(cards, query) {
   return splitQuery(query).reduce(
-    (matches, term) =>
-      matches.filter(
-        (card) =>
-          getSearchKey(card.playerName).includes(term) || getSearchKey(card.brand).includes(term),
-      ),
+    (matches, term) => matches.filter((card) => getSearchKey(card).includes(term)),
     cards,
   );
-}
-
-const SORT_FUNCTIONS = {
-  newest: (cards) => [...cards].reverse(),
-  oldest: (cards) => cards,
-  player: (cards) => sortBy(cards, (card) => getSearchKey(card.playerName)),
-  price: (cards) => sortBy(cards, (card) => -Number(card.purchasePrice)),
-};
-
-/** Sorts `cards`, which are in insertion order, by 'newest', 'oldest', 'player' or 'price'. */
-export function sortCards(cards, sortOrder) {
-  return SORT_FUNCTIONS[sortOrder](cards);
 }

@@ -1,51 +1,34 @@
 import Decimal from 'decimal.js';
-import { calculateRoi, convertToAmount, convertToCents, roundAmount } from '../../utils/money';
+import { calculateRoi, roundAmount, sumAmounts } from '../../utils/money';
 import { Status } from './cardModel';
 
-function sumCards(cards) {
-  const sums = {
-    costCents: 0,
-    listedCount: 0,
-    listedCostCents: 0,
-    soldCount: 0,
-    soldCostCents: 0,
-    revenueCents: 0,
-    profitCents: 0,
-  };
-  for (const { purchasePrice, status, sale } of cards) {
-    const costCents = convertToCents(purchasePrice);
-    sums.costCents += costCents;
-    if (status === Status.Sold) {
-      sums.soldCount += 1;
-      sums.soldCostCents += costCents;
-      sums.revenueCents += convertToCents(sale.salePrice);
-      sums.profitCents += convertToCents(sale.profit);
-    } else if (status === Status.Listed) {
-      sums.listedCount += 1;
-      sums.listedCostCents += costCents;
-    }
-  }
-  return sums;
-}
+const filterByStatus = (cards, status) => cards.filter((card) => card.status === status);
+const sumCosts = (cards) => sumAmounts(cards.map((card) => card.purchasePrice));
 
 /**
  * Returns the Dashboard figures for `cards`. The inventory figures include Listed cards. `roi` and
  * `averageProfit` are null when their divisor is 0.
  */
 export function calculateTotals(cards) {
-  const sums = sumCards(cards);
-  const profit = convertToAmount(sums.profitCents);
+  const listedCards = filterByStatus(cards, Status.Listed);
+  const soldCards = filterByStatus(cards, Status.Sold);
+  const unlistedValue = sumCosts(filterByStatus(cards, Status.Inventory));
+  const listedValue = sumCosts(listedCards);
+  const soldCost = sumCosts(soldCards);
+  const profit = sumAmounts(soldCards.map((card) => card.sale.profit));
+
   return {
     cardCount: cards.length,
-    totalInvestment: convertToAmount(sums.costCents),
-    inventoryCount: cards.length - sums.soldCount,
-    inventoryValue: convertToAmount(sums.costCents - sums.soldCostCents),
-    listedCount: sums.listedCount,
-    listedValue: convertToAmount(sums.listedCostCents),
-    soldCount: sums.soldCount,
-    revenue: convertToAmount(sums.revenueCents),
+    totalInvestment: sumAmounts([unlistedValue, listedValue, soldCost]),
+    inventoryCount: cards.length - soldCards.length,
+    inventoryValue: sumAmounts([unlistedValue, listedValue]),
+    listedCount: listedCards.length,
+    listedValue,
+    soldCount: soldCards.length,
+    revenue: sumAmounts(soldCards.map((card) => card.sale.salePrice)),
     profit,
-    roi: calculateRoi(profit, convertToAmount(sums.soldCostCents)),
-    averageProfit: sums.soldCount === 0 ? null : roundAmount(Decimal.div(profit, sums.soldCount)),
+    roi: calculateRoi(profit, soldCost),
+    averageProfit:
+      soldCards.length === 0 ? null : roundAmount(Decimal.div(profit, soldCards.length)),
   };
 }

@@ -4,10 +4,12 @@ import { useFocusedSelector } from '../../store/useFocusedSelector';
 import { formatActivitySummary } from '../activity/activityText';
 import { findRecentActivity } from '../activity/recentActivity';
 import { selectCurrencySymbol } from '../settings/settingsSlice';
-import { searchCards, sortCards } from './cardSearch';
-import { filterBySegment, formatSegmentSummary, Segment } from './cardSegments';
+import { searchCards } from './cardSearch';
+import { filterBySegment, Segment } from './cardSegments';
 import { selectCards } from './cardSelectors';
+import { sortCards } from './cardSorting';
 import { calculateTotals } from './cardTotals';
+import { formatSegmentSummary } from './segmentText';
 
 function getActivityResults(matchingCards) {
   const entries = findRecentActivity(matchingCards);
