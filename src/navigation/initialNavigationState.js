@@ -1,6 +1,7 @@
 import { selectIsBatchOpen } from '../features/bulkAdd/bulkBatchSlice';
 import { selectDraft } from '../features/cardForm/draftsSlice';
 import { FormId } from '../features/cardForm/formIds';
+import { selectCardById } from '../features/cards/cardSelectors';
 
 const createTabsRoute = (tabName) => ({ name: 'Tabs', params: { screen: tabName } });
 
@@ -10,7 +11,7 @@ export function selectInitialNavigationState(state) {
     return { routes: [createTabsRoute('Add'), { name: 'BulkAdd' }] };
   }
   const editDraft = selectDraft(state, FormId.Edit);
-  if (editDraft) {
+  if (editDraft && selectCardById(state, editDraft.cardId)) {
     const params = { cardId: editDraft.cardId };
     return {
       routes: [

@@ -11,11 +11,14 @@ export function getUnassignedWarning(lot, currencySymbol) {
   return `${formatAmount(unassignedAmount, currencySymbol)} of the lot price isn't assigned to any card, so it won't count in your totals.`;
 }
 
-/** Returns the sentence that says how many cards share the lot price, or null if none do. */
-export function getLotSizeSentence({ price, members }, currencySymbol) {
-  if (members.length === 0) {
+/** Returns the sentences that say how many cards share the lot price, or null for an empty lot. */
+export function getLotSizeSentence(lot, currencySymbol) {
+  const cardCount = lot.members.length;
+  if (cardCount === 0) {
     return null;
   }
-  const verb = members.length === 1 ? 'is in' : 'share';
-  return `${formatCount(members.length, 'card')} ${verb} this ${formatAmount(price, currencySymbol)} lot. Cards you add later won't be part of it.`;
+  const typedCount = cardCount - summarizeLot(lot).shareCount;
+  const verb = cardCount === 1 ? 'is in' : 'share';
+  const typedText = typedCount > 0 ? `, ${typedCount} at a price you typed` : '';
+  return `${formatCount(cardCount, 'card')} ${verb} this ${formatAmount(lot.price, currencySymbol)} lot${typedText}. Cards you add later won't be part of it.`;
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useStore } from 'react-redux';
 import { useSchemaForm } from '../../components/fields/useSchemaForm';
+import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { useCommit } from '../../store/useCommit';
 import { usePhotoCapture } from '../photos/usePhotoCapture';
 import { selectDraft } from './draftsSlice';
@@ -61,6 +62,13 @@ export function useCardForm({
     onBeforeLeave: writeDraft,
     onPhoto: setPhotoPath,
     onNoPhoto: syncDraft,
+  });
+
+  // Drops the draft that was written for a visit to Settings, if the form has no changes.
+  useAppStateListener('active', () => {
+    if (!photoCapture.isBusy) {
+      syncDraft();
+    }
   });
 
   async function commitCard(fields) {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import noop from 'lodash/noop';
 import { buildCard } from '../../../test/builders';
 import { relaunchApp, renderApp } from '../../../test/renderApp';
-import { listPhotoFiles } from '../../../test/storedData';
+import { createSeededServices, listPhotoFiles } from '../../../test/storedData';
 import {
   changeAppState,
   fillCardForm,
@@ -98,6 +98,27 @@ test('opens the Dashboard after the camera was cancelled on a blank form', async
   services.photoPicker.takePhoto.mockResolvedValue({ status: 'cancelled' });
   await pressTab('Add');
   await pressButton('Take Photo');
+
+  await relaunchApp(services);
+
+  expect(screen.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
+});
+
+test('opens the Dashboard when the draft belongs to a deleted card', async () => {
+  const drafts = { edit: { cardId: 'deleted-card-id', values: {} } };
+
+  await relaunchApp(await createSeededServices({ drafts }));
+
+  expect(screen.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
+});
+
+test('opens the Dashboard after returning from Settings to an unchanged form', async () => {
+  services.photoPicker.takePhoto.mockResolvedValue({ status: 'denied' });
+  await openEditCard();
+  await pressButton('Take Photo');
+  await pressButton('Open Settings');
+  await changeAppState('active');
+  await pressButton('Back');
 
   await relaunchApp(services);
 

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { useServices } from '../../services/ServicesContext';
 import { writePhoto } from './photoStorage';
 
@@ -55,6 +56,9 @@ export function usePhotoCapture({ onPhoto, onBeforeLeave, onNoPhoto }) {
   }
 
   const clearError = () => setErrorCode(null);
+
+  // The user may grant camera access or free up space while the app is in the background.
+  useAppStateListener('background', clearError);
 
   async function openSettings() {
     await onBeforeLeave?.();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { delayCalls } from '../../../../test/clock';
 import { renderApp } from '../../../../test/renderApp';
 import { listPhotoFiles, readStoredCards } from '../../../../test/storedData';
-import { fillCardForm, pressButton, pressTab } from '../../../../test/userActions';
+import { changeAppState, fillCardForm, pressButton, pressTab } from '../../../../test/userActions';
 import { getThumbnailPath } from '../photoPaths';
 
 let services;
@@ -84,6 +84,13 @@ describe('with the camera denied', () => {
     await pressButton('Take Photo');
 
     expect(screen.getByRole('button', { name: 'View photo' })).toBeVisible();
+  });
+
+  test('Take Photo returns after the user leaves the app and comes back', async () => {
+    await changeAppState('background');
+    await changeAppState('active');
+
+    expect(screen.getByRole('button', { name: 'Take Photo' })).toBeVisible();
   });
 
   test('a library photo replaces the message', async () => {
