@@ -24,7 +24,8 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: sizes.touchTarget,
     minWidth: 0,
-    padding: 0,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
   },
 });
 

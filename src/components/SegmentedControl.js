@@ -1,19 +1,17 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { colors, radii, spacing, surfaces } from '../theme/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
-
-const MIN_WINDOW_WIDTH_FOR_ONE_LINE = 370;
 
 /**
  * A row of `options` ({ value, label }). In a narrow window or with large text, a label of two
  * words takes two lines. If the row still does not fit, it scrolls sideways.
  */
 const SegmentedControl = ({ options, value, onChange }) => {
-  const { width, fontScale } = useWindowDimensions();
   const scrollViewRef = useRef(null);
-  const shouldWrapLabels = width / fontScale < MIN_WINDOW_WIDTH_FOR_ONE_LINE;
+  const shouldWrapLabels = useIsNarrowWindow();
   const isInSecondHalf = options.findIndex((option) => option.value === value) > options.length / 2;
 
   const scrollToSelection = useCallback(() => {

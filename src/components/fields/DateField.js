@@ -1,5 +1,6 @@
 import { Keyboard, StyleSheet } from 'react-native';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useToday } from '../../hooks/useToday';
 import { useServices } from '../../services/ServicesContext';
 import { colors, spacing } from '../../theme/theme';
@@ -16,11 +17,15 @@ const DateField = ({ ref, value, placeholder, onChange, onBlur, ...frameProps })
   const { DatePicker } = useServices();
   const frameRef = usePickerFrameRef(ref);
   const picker = useDisclosure();
+  const isNarrow = useIsNarrowWindow();
 
   const today = useToday();
   const date = value ?? today;
   const isPlaceholderShown = value === null && placeholder !== undefined;
   const text = isPlaceholderShown ? placeholder : formatRelativeDate(date);
+  // In a compact field, only "Today" fits at the input size and beside the icon.
+  const hasSmallText = isCompact && date !== today;
+  const hasIcon = !hasSmallText && !(isCompact && isNarrow);
 
   function openPicker() {
     Keyboard.dismiss();
@@ -43,17 +48,17 @@ const DateField = ({ ref, value, placeholder, onChange, onBlur, ...frameProps })
         style={[
           styles.control,
           { paddingLeft: getFieldPadding(isCompact) },
-          !isCompact && styles.controlWithIcon,
+          hasIcon && styles.controlWithIcon,
         ]}
       >
         <AppText
-          variant="input"
+          variant={hasSmallText ? 'label' : 'input'}
           color={isPlaceholderShown ? colors.placeholder : colors.text}
           style={styles.text}
         >
           {text}
         </AppText>
-        {!isCompact && <Icon name="calendar-blank-outline" size={18} color={colors.placeholder} />}
+        {hasIcon && <Icon name="calendar-blank-outline" size={18} color={colors.placeholder} />}
       </Touchable>
       <DatePicker
         isVisible={picker.isVisible}

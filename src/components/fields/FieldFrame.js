@@ -7,14 +7,26 @@ import { useSetScrollTarget } from '../ScrollArea';
 
 /**
  * The label, border and inline error around a control. Its ref has `keepInView()`, which scrolls
- * to it and keeps it visible until `releaseView()`.
+ * to it and keeps it visible until `releaseView()`. With `hasScrollMargin`, a row of suggestion
+ * chips below it stays visible too.
  */
-const FieldFrame = ({ ref, label, labelIcon, error, isFocused, isCompact, style, children }) => {
+const FieldFrame = ({
+  ref,
+  label,
+  labelIcon,
+  error,
+  isFocused,
+  isCompact,
+  hasScrollMargin = !isCompact,
+  style,
+  children,
+}) => {
   const viewRef = useRef(null);
   const setScrollTarget = useSetScrollTarget();
 
-  // A regular field leaves room for the suggestion chips under it.
-  const bottomMargin = isCompact ? 0 : sizes.touchTarget + spacing.sm;
+  // The regular gap includes one line for the error of an adjacent field.
+  const chipRowGap = isCompact ? 0 : spacing.xl + spacing.xs;
+  const bottomMargin = hasScrollMargin ? chipRowGap + sizes.touchTarget : 0;
 
   useImperativeHandle(ref, () => ({
     keepInView: () => setScrollTarget({ view: viewRef.current, bottomMargin }),

@@ -1,19 +1,29 @@
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/theme';
 
-/** Lays out fields side by side. `weights` gives each child's relative width; the default is 1. */
-const FieldRow = ({ weights = [], children }) => (
-  <View style={styles.row}>
-    {Children.map(
-      children,
-      (child, index) => child && <View style={{ flex: weights[index] ?? 1 }}>{child}</View>,
-    )}
-  </View>
-);
+const DEFAULT_MIN_WIDTH = 130;
+
+/**
+ * Lays out fields side by side, in proportion to `minWidths`: the width that each child needs at
+ * the default font size. A field that does not fit moves to the next line.
+ */
+const FieldRow = ({ minWidths = [], children }) => {
+  const { fontScale } = useWindowDimensions();
+
+  function renderCell(child, index) {
+    const width = (minWidths[index] ?? DEFAULT_MIN_WIDTH) * fontScale;
+    return (
+      child && <View style={[styles.cell, { flexBasis: width, flexGrow: width }]}>{child}</View>
+    );
+  }
+
+  return <View style={styles.row}>{Children.map(children, renderCell)}</View>;
+};
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { maxWidth: '100%' },
 });
 
 export default FieldRow;

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { addOpacity, colors, radii, sizes, spacing, surfaces, textStyles } from '../../theme/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -8,8 +9,7 @@ import FieldFrame, { getFieldPadding } from './FieldFrame';
 import SelectOption from './SelectOption';
 import { usePickerFrameRef } from './usePickerFrameRef';
 
-// Below this width, "Raw · Near Mint" and a compact "Basketball" no longer fit beside the chevron.
-const NARROW_WINDOW_WIDTH = 375;
+const TEXT_LINE_HEIGHT = 22;
 
 const renderOption = (option, isSelected) => (
   <SelectOption option={option} isSelected={isSelected} />
@@ -32,8 +32,15 @@ const SelectField = ({
   const { label, isCompact } = frameProps;
   const frameRef = usePickerFrameRef(ref);
   const padding = getFieldPadding(isCompact);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  // The text's padding gives Dropdown's touchable the height of a text input.
+  const textPadding = {
+    paddingLeft: padding,
+    paddingVertical: Math.max((sizes.touchTarget - TEXT_LINE_HEIGHT * fontScale) / 2, 0),
+  };
+
+  // In a narrow window, "Raw · Near Mint" and a compact "Basketball" do not fit beside the chevron.
+  const isNarrow = useIsNarrowWindow();
   const hasChevron = !(isCompact && isNarrow);
   const hasShortLabel = isCompact || isNarrow;
 
@@ -85,24 +92,16 @@ const SelectField = ({
         backgroundColor={colors.backdrop}
         containerStyle={styles.list}
         style={[styles.dropdown, { paddingRight: padding - spacing.xs }]}
-        placeholderStyle={[styles.text, styles.placeholder, { paddingLeft: padding }]}
-        selectedTextStyle={[styles.text, { paddingLeft: padding }]}
+        placeholderStyle={[styles.text, styles.placeholder, textPadding]}
+        selectedTextStyle={[styles.text, textPadding]}
       />
     </FieldFrame>
   );
 };
 
-const TEXT_LINE_HEIGHT = 22;
-
 const styles = StyleSheet.create({
   dropdown: { flex: 1 },
-  // The text's padding gives Dropdown's touchable its height.
-  text: {
-    ...textStyles.input,
-    color: colors.text,
-    lineHeight: TEXT_LINE_HEIGHT,
-    paddingVertical: (sizes.touchTarget - TEXT_LINE_HEIGHT) / 2,
-  },
+  text: { ...textStyles.input, color: colors.text, lineHeight: TEXT_LINE_HEIGHT },
   placeholder: { color: colors.placeholder },
   list: {
     ...surfaces.panel,

@@ -4,6 +4,12 @@ import AppText from '../AppText';
 import AppTextInput from '../AppTextInput';
 import FieldFrame, { getFieldPadding } from './FieldFrame';
 
+const Affix = ({ text, style }) => (
+  <AppText aria-hidden variant="input" color={colors.placeholder} style={style}>
+    {text}
+  </AppText>
+);
+
 /** A labelled text input whose ref has `focus()`. Other props go to TextInput. */
 const TextField = ({
   ref,
@@ -11,8 +17,11 @@ const TextField = ({
   labelIcon,
   error,
   prefix,
+  suffix,
   isCompact,
+  hasScrollMargin,
   style,
+  inputStyle,
   onChange,
   onFocus,
   onBlur,
@@ -52,18 +61,10 @@ const TextField = ({
       error={error}
       isFocused={isFocused}
       isCompact={isCompact}
+      hasScrollMargin={hasScrollMargin}
       style={style}
     >
-      {prefix && (
-        <AppText
-          aria-hidden
-          variant="input"
-          color={colors.placeholder}
-          style={{ paddingLeft: padding }}
-        >
-          {prefix}
-        </AppText>
-      )}
+      {prefix && <Affix text={prefix} style={{ paddingLeft: padding }} />}
       <AppTextInput
         ref={inputRef}
         aria-label={label}
@@ -71,9 +72,10 @@ const TextField = ({
         onChangeText={onChange}
         onFocus={startEditing}
         onBlur={endEditing}
-        style={{ paddingLeft: prefix ? padding / 2 : padding, paddingRight: padding }}
+        style={[{ paddingHorizontal: prefix ? padding / 2 : padding }, inputStyle]}
         {...inputProps}
       />
+      {suffix && <Affix text={suffix} style={{ paddingRight: padding }} />}
     </FieldFrame>
   );
 };

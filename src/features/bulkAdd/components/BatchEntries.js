@@ -20,6 +20,13 @@ const RECENT_ENTRY_COUNT = 3;
 const NO_LOT_HINT = 'Paid one price for many cards? Set a lot price first and they share it.';
 const LOT_HINT = "Leave a card's price blank and it takes an even share of the lot.";
 
+function formatLotCaption({ price, members }, currencySymbol) {
+  const priceText = formatAmount(price, currencySymbol);
+  return members.length === 0
+    ? `${priceText} to share`
+    : `${priceText} across ${formatCount(members.length, 'card')}`;
+}
+
 /** The newest entries of the batch, and a sheet with all of them. Each entry can be undone. */
 const BatchEntries = () => {
   const { cardIds, lot } = useSelector(selectBulkBatch);
@@ -36,9 +43,7 @@ const BatchEntries = () => {
   });
 
   const newestFirstIds = [...cardIds].reverse();
-  const lotCaption =
-    lot &&
-    `${formatAmount(lot.price, currencySymbol)} across ${formatCount(lot.members.length, 'card')}`;
+  const lotCaption = lot && formatLotCaption(lot, currencySymbol);
 
   return (
     <>

@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import Chip from '../../../components/Chip';
 import ListRow from '../../../components/ListRow';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { formatAmount } from '../../../utils/money';
 import { joinParts } from '../../../utils/text';
 import { formatYearAndBrand } from '../../cards/cardText';
@@ -13,6 +14,7 @@ const BatchEntryRow = ({ cardId, onUndo }) => {
   const card = useCard(cardId);
   const currencySymbol = useSelector(selectCurrencySymbol);
   const hasLotShare = useSelector((state) => selectHasLotShare(state, cardId));
+  const isNarrow = useIsNarrowWindow();
   const priceText =
     formatAmount(card.purchasePrice, currencySymbol) + (hasLotShare ? ' share' : '');
 
@@ -25,7 +27,7 @@ const BatchEntryRow = ({ cardId, onUndo }) => {
       numberOfLines={1}
       trailing={
         <Chip
-          icon="undo"
+          icon={isNarrow ? undefined : 'undo'}
           label="Undo"
           aria-label={`Undo ${card.playerName}`}
           onPress={() => onUndo(card)}

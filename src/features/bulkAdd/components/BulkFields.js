@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { getAmountFieldWidth } from '../../../components/fields/AmountField';
 import FieldRow from '../../../components/fields/FieldRow';
 import { spacing } from '../../../theme/theme';
 import { useFieldRenderer } from '../../cardForm/useFieldRenderer';
@@ -22,28 +23,28 @@ export const FIELD_ORDER = [
 const CARRIED_PROPS = { labelIcon: 'pin' };
 
 /** The compact layout of a useCardForm result. It fits above the keyboard at 390×844. */
-const BulkFields = ({ cardForm, hasLot }) => {
+const BulkFields = ({ cardForm, hasLot, currencySymbol }) => {
   const renderField = useFieldRenderer(cardForm, { isCompact: true });
 
   return (
     <View style={styles.fields}>
-      <FieldRow weights={[1.12, 1.12, 1]}>
+      <FieldRow minWidths={[90, 90, 80]}>
         {renderField('sport', CARRIED_PROPS)}
         {renderField('condition', CARRIED_PROPS)}
         {renderField('purchaseDate', { ...CARRIED_PROPS, label: 'Date' })}
       </FieldRow>
       <View style={styles.playerRow}>
-        {renderField('playerName', { style: styles.playerField })}
+        {renderField('playerName', { hasScrollMargin: true, style: styles.playerField })}
         <CompactPhotoField {...cardForm.photoFieldProps} />
       </View>
       <PhotoErrorNotice photoCapture={cardForm.photoFieldProps.photoCapture} />
       <BulkChipRow cardForm={cardForm} />
-      <FieldRow weights={[1, 1.6, 1.9]}>
+      <FieldRow minWidths={[62, 90, 108]}>
         {renderField('year', { placeholder: '' })}
         {renderField('brand', { placeholder: '' })}
         {renderField('cardType', { placeholder: '' })}
       </FieldRow>
-      <FieldRow weights={[1, 0.9, 1.3]}>
+      <FieldRow minWidths={[95, 85, getAmountFieldWidth(currencySymbol)]}>
         {renderField('sportOther', CARRIED_PROPS)}
         {renderField('gradeLabel')}
         {renderField('purchasePrice', { placeholder: hasLot ? 'Share of lot' : '' })}

@@ -4,12 +4,17 @@ import Sheet from '../../../components/Sheet';
 import { useToast } from '../../../components/ToastContext';
 import { useActionAfterClose } from '../../../hooks/useActionAfterClose';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useCommit } from '../../../store/useCommit';
 import { formatAmount } from '../../../utils/money';
 import { finishLot } from '../bulkBatchSlice';
 import { FINISH_LOT_PROMPT } from '../exitPrompt';
 import { getUnassignedWarning } from '../lotText';
 import LotPriceForm from './LotPriceForm';
+
+// A longer label would wrap the screen's title. The price also shows above the entries.
+const MAX_LABEL_LENGTH = 'Lot $99,999.99'.length;
+const SHORT_LABEL = 'Lot price';
 
 /** Shows the price of `lot`, which may be null, and opens the sheet that sets or finishes it. */
 const LotButton = ({ lot, currencySymbol }) => {
@@ -18,6 +23,9 @@ const LotButton = ({ lot, currencySymbol }) => {
   const { closeWithAction, runPendingAction } = useActionAfterClose(sheet.close);
   const { commitAction } = useCommit();
   const { showSuccess } = useToast();
+  const isNarrow = useIsNarrowWindow();
+  const label = lot ? `Lot ${formatAmount(lot.price, currencySymbol)}` : SHORT_LABEL;
+  const isShortened = label.length > MAX_LABEL_LENGTH;
   const unassignedWarning = lot && getUnassignedWarning(lot, currencySymbol);
 
   async function commitFinish() {
@@ -29,8 +37,9 @@ const LotButton = ({ lot, currencySymbol }) => {
   return (
     <>
       <Chip
-        icon="package-variant-closed"
-        label={lot ? `Lot ${formatAmount(lot.price, currencySymbol)}` : 'Lot price'}
+        icon={isNarrow ? undefined : 'package-variant-closed'}
+        label={isShortened ? SHORT_LABEL : label}
+        aria-label={isShortened ? label : undefined}
         isActive={lot !== null}
         onPress={sheet.open}
       />

@@ -62,6 +62,28 @@ test('a new lot price reallocates the shares and keeps typed prices', async () =
   expect(await readStoredPrices()).toEqual(['40.00', '5.00', '5.00']);
 });
 
+test('the sheet shows the total of typed prices', async () => {
+  await addEntries(['40', '']);
+
+  await pressButton('Lot $100.00');
+
+  expect(screen.getByLabelText('1 card you priced, $40.00')).toBeOnTheScreen();
+});
+
+test('the sheet omits the typed total when no price was typed', async () => {
+  await addEntries(['']);
+
+  await pressButton('Lot $100.00');
+
+  expect(screen.queryByLabelText(/you priced/)).toBeNull();
+});
+
+test("a long price appears only in the button's accessible name", async () => {
+  await enterLotPrice('1000000');
+
+  expect(screen.getByRole('button', { name: 'Lot $1,000,000.00' })).toHaveTextContent(/Lot price$/);
+});
+
 test('refuses a typed price above the remainder', async () => {
   await addEntries(['80', '30']);
 

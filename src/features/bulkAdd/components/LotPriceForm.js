@@ -15,12 +15,15 @@ import { createLotPriceSchema } from '../lotSchemas';
 
 const LotBreakdown = ({ lot, currencySymbol }) => {
   const { typedTotal, remainder, shareCount } = summarizeLot(lot);
+  const typedCount = lot.members.length - shareCount;
   return (
     <Panel>
-      <KeyValueRow
-        label={`Typed for ${formatCount(lot.members.length - shareCount, 'card')}`}
-        value={formatAmount(typedTotal, currencySymbol)}
-      />
+      {typedCount > 0 && (
+        <KeyValueRow
+          label={`${formatCount(typedCount, 'card')} you priced`}
+          value={formatAmount(typedTotal, currencySymbol)}
+        />
+      )}
       <KeyValueRow
         label={shareCount > 0 ? `Shared by ${formatCount(shareCount, 'card')}` : 'Not assigned yet'}
         value={formatAmount(remainder, currencySymbol)}

@@ -74,7 +74,7 @@ const BulkAddScreen = () => {
         />
       }
     >
-      <BulkFields cardForm={cardForm} hasLot={lot !== null} />
+      <BulkFields cardForm={cardForm} hasLot={lot !== null} currencySymbol={currencySymbol} />
       <BatchEntries />
       <ConfirmDialog {...dialogProps} />
     </Screen>

@@ -1,7 +1,10 @@
+import { useSelector } from 'react-redux';
 import Button from '../../../components/Button';
+import { getAmountFieldWidth } from '../../../components/fields/AmountField';
 import FieldRow from '../../../components/fields/FieldRow';
 import Screen from '../../../components/Screen';
 import PhotoField from '../../photos/components/PhotoField';
+import { selectCurrencySymbol } from '../../settings/settingsSlice';
 import { useFieldRenderer } from '../useFieldRenderer';
 import SuggestionRow from './SuggestionRow';
 
@@ -20,6 +23,7 @@ export const FIELD_ORDER = [
 
 /** The full-size layout of a useCardForm result, for Add Card and Edit Card. */
 const CardFormLayout = ({ cardForm, header, children }) => {
+  const currencySymbol = useSelector(selectCurrencySymbol);
   const renderField = useFieldRenderer(cardForm);
   const renderSuggestions = (name) =>
     cardForm.fieldFocus.focusedName === name && <SuggestionRow cardForm={cardForm} />;
@@ -34,7 +38,7 @@ const CardFormLayout = ({ cardForm, header, children }) => {
       <PhotoField {...cardForm.photoFieldProps} />
       {renderField('playerName')}
       {renderSuggestions('playerName')}
-      <FieldRow weights={[1, 1.7]}>
+      <FieldRow minWidths={[96, 164]}>
         {renderField('year')}
         {renderField('brand')}
       </FieldRow>
@@ -51,7 +55,7 @@ const CardFormLayout = ({ cardForm, header, children }) => {
           {gradeField}
         </FieldRow>
       )}
-      <FieldRow>
+      <FieldRow minWidths={[getAmountFieldWidth(currencySymbol)]}>
         {renderField('purchasePrice')}
         {renderField('purchaseDate')}
       </FieldRow>

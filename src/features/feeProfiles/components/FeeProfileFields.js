@@ -32,7 +32,7 @@ const FeeProfileFields = ({ form, currencySymbol, shouldFocusName }) => {
           control={form.control}
           name="percent"
           label="Percent"
-          prefix="%"
+          suffix="%"
           keyboardType="decimal-pad"
           returnKeyType="done"
           onBlur={normalizePercent}

@@ -1,10 +1,11 @@
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
-import AmountField from '../../../components/fields/AmountField';
+import AmountField, { getAmountFieldWidth } from '../../../components/fields/AmountField';
 import DateField from '../../../components/fields/DateField';
 import FieldRow from '../../../components/fields/FieldRow';
 import FormField from '../../../components/fields/FormField';
 import SelectField from '../../../components/fields/SelectField';
-import { colors, getProfitColor } from '../../../theme/theme';
+import { colors, fonts, getProfitColor } from '../../../theme/theme';
 import { formatProfit, ZERO_AMOUNT } from '../../../utils/money';
 import { getPlatformKey } from '../saleTerms';
 
@@ -16,10 +17,11 @@ const SaleFields = ({ control, previews, currencySymbol, shouldFocusPrice }) => 
     detail: preview.profit && formatProfit(preview.profit, currencySymbol),
     detailColor: getProfitColor(preview.profit),
   }));
+  const minWidths = [getAmountFieldWidth(currencySymbol)];
 
   return (
     <>
-      <FieldRow>
+      <FieldRow minWidths={minWidths}>
         <FormField
           component={AmountField}
           control={control}
@@ -27,6 +29,7 @@ const SaleFields = ({ control, previews, currencySymbol, shouldFocusPrice }) => 
           label="Sale price"
           currencySymbol={currencySymbol}
           autoFocus={shouldFocusPrice}
+          inputStyle={styles.salePrice}
         />
         <FormField
           component={SelectField}
@@ -39,7 +42,7 @@ const SaleFields = ({ control, previews, currencySymbol, shouldFocusPrice }) => 
       <AppText variant="caption" color={colors.textSecondary}>
         Include any shipping the buyer paid you.
       </AppText>
-      <FieldRow>
+      <FieldRow minWidths={minWidths}>
         <FormField
           component={AmountField}
           control={control}
@@ -53,5 +56,9 @@ const SaleFields = ({ control, previews, currencySymbol, shouldFocusPrice }) => 
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  salePrice: { fontFamily: fonts.bold },
+});
 
 export default SaleFields;
