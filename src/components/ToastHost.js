@@ -7,6 +7,8 @@ import Icon from './Icon';
 import SlideIn from './SlideIn';
 import { useToastState } from './ToastContext';
 
+const SCREEN_HEADER_HEIGHT = 64;
+
 /**
  * Draws the current toast. A native modal covers the root view, so each modal has its own host,
  * and only the host mounted last draws.
@@ -24,13 +26,14 @@ const ToastHost = () => {
   if (toast === null || hostIds.at(-1) !== hostId) {
     return null;
   }
+  // A screen's header has buttons, so the toast goes below it. The top of a modal has none.
+  const isInModal = hostIds.length > 1;
+  const top = insets.top + (isInModal ? spacing.xs : SCREEN_HEADER_HEIGHT);
+  const color = toast.isError ? colors.loss : colors.gain;
   return (
-    <SlideIn style={[styles.host, { top: insets.top + spacing.xs }]}>
-      <View style={styles.toast}>
-        <Icon
-          name={toast.isError ? 'alert-circle' : 'check-circle'}
-          color={toast.isError ? colors.loss : colors.gain}
-        />
+    <SlideIn style={[styles.host, { top }]}>
+      <View style={[styles.toast, { borderColor: color }]}>
+        <Icon name={toast.isError ? 'alert-circle' : 'check-circle'} color={color} />
         <View style={styles.texts}>
           <AppText variant="control">{toast.title}</AppText>
           {toast.message && (
@@ -46,7 +49,6 @@ const ToastHost = () => {
 
 const styles = StyleSheet.create({
   host: {
-    alignItems: 'center',
     left: spacing.gutter,
     pointerEvents: 'none',
     position: 'absolute',
@@ -55,12 +57,11 @@ const styles = StyleSheet.create({
   toast: {
     ...surfaces.input,
     alignItems: 'center',
-    borderColor: colors.borderStrong,
     borderRadius: radii.button,
+    boxShadow: `0 6px 20px 6px ${colors.backdrop}`,
     flexDirection: 'row',
     gap: spacing.sm,
-    maxWidth: '100%',
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.button,
     paddingHorizontal: spacing.panel,
     paddingVertical: spacing.sm,
   },

@@ -10,7 +10,7 @@ const Touchable = ({ style, disabled, ...pressableProps }) => (
       styles.target,
       style,
       pressed && styles.pressed,
-      disabled && styles.disabled,
+      disabled && !pressableProps['aria-busy'] && styles.disabled,
     ]}
     {...pressableProps}
   />
