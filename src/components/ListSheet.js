@@ -1,6 +1,7 @@
 import { FlatList, StyleSheet } from 'react-native';
 import { spacing } from '../theme/theme';
 import Button from './Button';
+import Divider from './Divider';
 import Sheet from './Sheet';
 import SheetLayout from './SheetLayout';
 
@@ -13,7 +14,12 @@ const ListSheet = ({ isVisible, title, subtitle, onClose, ...listProps }) => (
       isScrollable={false}
       footer={<Button label="Close" variant="secondary" onPress={onClose} />}
     >
-      <FlatList windowSize={5} contentContainerStyle={styles.list} {...listProps} />
+      <FlatList
+        windowSize={5}
+        ItemSeparatorComponent={Divider}
+        contentContainerStyle={styles.list}
+        {...listProps}
+      />
     </SheetLayout>
   </Sheet>
 );

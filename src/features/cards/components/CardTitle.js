@@ -26,8 +26,16 @@ const CardTitle = ({ card }) => {
 };
 
 const styles = StyleSheet.create({
-  nameRow: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
-  name: { flex: 1 },
+  // The badge moves above a name that needs the full width.
+  nameRow: {
+    alignItems: 'center',
+    columnGap: spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'space-between',
+    rowGap: spacing.xs,
+  },
+  name: { maxWidth: '100%' },
 });
 
 export default CardTitle;

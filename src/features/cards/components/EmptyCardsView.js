@@ -21,7 +21,7 @@ const EmptyCardsView = ({ segment, query }) =>
       icon="magnify"
       iconColor={colors.textSecondary}
       title="No matches"
-      message={`No player or brand here matches “${query.trim()}”. Check the spelling or try another filter.`}
+      message={`No player or brand here matches "${query.trim()}". Check the spelling or try another filter.`}
     />
   );
 

@@ -32,7 +32,10 @@ const ExcludedRows = ({ kind, rows }) => {
       key={rowNumber}
       icon={icon}
       iconColor={color}
-      title={joinParts([`Row ${rowNumber}`, truncate(name, { length: MAX_NAME_LENGTH })])}
+      title={joinParts([
+        `Row ${rowNumber}`,
+        truncate(name, { length: MAX_NAME_LENGTH, omission: '…' }),
+      ])}
       subtitle={cause}
     />
   );

@@ -16,7 +16,7 @@ const ImportIntro = ({ onChooseFile }) => (
       <ListRow
         icon="file-delimited-outline"
         title="Save it as CSV"
-        subtitle="One card a row, under column names"
+        subtitle="Column names, then one card per row"
       />
       <ListRow
         icon="eye-outline"

@@ -8,7 +8,7 @@ import ImportLayout from './ImportLayout';
 const ImportRefusal = ({ file, refusal, onChooseFile }) => (
   <ImportLayout footer={<Button label="Choose Another File" onPress={onChooseFile} />}>
     {file && <FilePanel file={file} icon="file-outline" subtitle="Nothing was imported" />}
-    <MessageView icon="file-alert-outline" iconColor={colors.loss} {...refusal} />
+    <MessageView icon="file-alert-outline" iconColor={colors.warning} {...refusal} />
   </ImportLayout>
 );
 

@@ -34,7 +34,7 @@ const DeleteAllDataButton = ({ deletion: { progress, isDeleting, startDeletion }
         isVisible={dialog.isVisible}
         icon="trash-can-outline"
         title="Delete all data?"
-        message="Every card, sale, photo and setting on this phone goes for good."
+        message="This removes every card, sale, photo and setting in FlipSleeve. It can't be undone."
         confirmLabel="Delete"
         isConfirmDisabled={cleanText(typedText).toUpperCase() !== CONFIRMATION_WORD}
         onConfirm={startDeletion}

@@ -33,7 +33,7 @@ const DeleteAllDataScreen = ({ navigation }) => {
       header={<ScreenHeader title="Delete all data" onBack={navigation.goBack} />}
       footer={<DeleteAllDataButton deletion={deletion} />}
     >
-      <SectionHeader title="What will go" />
+      <SectionHeader title="What will be deleted" />
       <ContentTiles counts={counts} />
       <ListPanel>
         <ListRow
@@ -54,7 +54,7 @@ const DeleteAllDataScreen = ({ navigation }) => {
         <ListRow
           icon="backup-restore"
           title="Back up first"
-          subtitle={lastBackupAt ? `Last backup ${formatDate(lastBackupAt)}` : 'No backup yet'}
+          subtitle={lastBackupAt ? `Last backup ${formatDate(lastBackupAt)}` : 'Not backed up yet'}
           disabled={deletion.isDeleting}
           onPress={() => navigation.navigate('Backup')}
         />

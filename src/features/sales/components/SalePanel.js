@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
+import Divider from '../../../components/Divider';
 import Panel from '../../../components/Panel';
 import { colors } from '../../../theme/theme';
 import { formatDate } from '../../../utils/dates';
@@ -19,7 +19,7 @@ const SalePanel = ({ card: { sale, purchasePrice } }) => {
         {joinParts([`Sold on ${sale.platformNameAtSale}`, formatDate(sale.saleDate)])}
       </AppText>
       <SaleBreakdown sale={sale} purchasePrice={purchasePrice} currencySymbol={currencySymbol} />
-      <View style={styles.divider} />
+      <Divider />
       <ProfitRow
         profit={sale.profit}
         roi={calculateRoi(sale.profit, purchasePrice)}
@@ -28,9 +28,5 @@ const SalePanel = ({ card: { sale, purchasePrice } }) => {
     </Panel>
   );
 };
-
-const styles = StyleSheet.create({
-  divider: { backgroundColor: colors.border, height: 1 },
-});
 
 export default SalePanel;

@@ -1,12 +1,10 @@
 import { useWatch } from 'react-hook-form';
-import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
 import FormField from '../../../components/fields/FormField';
 import TextField from '../../../components/fields/TextField';
 import { useSchemaForm } from '../../../components/fields/useSchemaForm';
 import KeyValueRow from '../../../components/KeyValueRow';
 import Panel from '../../../components/Panel';
-import SheetLayout from '../../../components/SheetLayout';
+import SheetForm from '../../../components/SheetForm';
 import { useCommit } from '../../../store/useCommit';
 import { formatAmount, NO_VALUE } from '../../../utils/money';
 import { COMMON_CURRENCIES, currencySchema, MAX_SYMBOL_LENGTH } from '../currencySymbols';
@@ -39,15 +37,14 @@ const CurrencyForm = ({ currencySymbol, onClose }) => {
   });
 
   return (
-    <SheetLayout
+    <SheetForm
       title="Currency symbol"
       subtitle="Amounts are not converted."
-      footer={
-        <ButtonRow>
-          <Button label="Cancel" variant="secondary" onPress={onClose} />
-          <Button label="Save" isBusy={isPending} onPress={saveSymbol} />
-        </ButtonRow>
-      }
+      submitLabel="Save"
+      hasChanges={form.formState.isDirty}
+      isPending={isPending}
+      onSubmit={saveSymbol}
+      onClose={onClose}
     >
       <CurrencyGrid
         selectedSymbol={selectedSymbol}
@@ -70,7 +67,7 @@ const CurrencyForm = ({ currencySymbol, onClose }) => {
           value={selectedSymbol ? formatAmount(EXAMPLE_AMOUNT, selectedSymbol) : NO_VALUE}
         />
       </Panel>
-    </SheetLayout>
+    </SheetForm>
   );
 };
 

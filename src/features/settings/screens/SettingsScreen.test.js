@@ -4,7 +4,13 @@ import { settleApp } from '../../../../test/clock';
 import { failWrites } from '../../../../test/fakeStorage';
 import { renderApp } from '../../../../test/renderApp';
 import { readStoredState } from '../../../../test/storedData';
-import { getField, pressButton, pressTab, typeText } from '../../../../test/userActions';
+import {
+  getField,
+  pressButton,
+  pressSystemBack,
+  pressTab,
+  typeText,
+} from '../../../../test/userActions';
 import { BUILT_IN_PROFILES } from '../../feeProfiles/builtInProfiles';
 import { selectSettings } from '../settingsSlice';
 
@@ -86,6 +92,15 @@ describe('currency symbol', () => {
     await typeText('Your own symbol', 'R$');
 
     expect(screen.getByLabelText('Looks like, R$1,250.00')).toBeOnTheScreen();
+  });
+
+  test('asks before system back discards a typed symbol', async () => {
+    await renderCurrencySheet();
+    await typeText('Your own symbol', 'R$');
+
+    await pressSystemBack();
+
+    expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
   });
 
   test('opens with a stored common symbol checked', async () => {
