@@ -2,6 +2,7 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import App from '../src/App';
 import { shouldShowDesktopFrame, showDesktopFrame } from './desktopFrame';
+import { setFontScale } from './fontScale';
 import { enableLiveReload } from './liveReload';
 import { seedCollection } from './sampleData/seedCollection';
 import { createBrowserServices } from './services';
@@ -16,6 +17,9 @@ function preserveInputFocus(event) {
 async function startApp(rootTag, options) {
   if (options.seed) {
     await seedCollection(options.seed);
+  }
+  if (options.fontScale) {
+    setFontScale(Number(options.fontScale));
   }
   const services = await createBrowserServices(options);
   document.addEventListener('mousedown', preserveInputFocus);
