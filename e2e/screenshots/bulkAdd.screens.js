@@ -1,5 +1,12 @@
 const { test } = require('@playwright/test');
-const { fillFields, getButton, pressButton, pressTab, selectOption } = require('../actions');
+const {
+  fillCardForm,
+  fillFields,
+  getButton,
+  pressButton,
+  pressTab,
+  selectOption,
+} = require('../actions');
 const { captureAboveKeyboard, captureScreen, openApp } = require('./capture');
 
 async function openBulkAdd(page, options) {
@@ -17,6 +24,10 @@ test('Bulk Add with a lot', async ({ page }) => {
   await pressButton(page, 'Set Price');
   await selectOption(page, 'Sport', 'Basketball');
   await selectOption(page, 'Condition', 'Raw · Near Mint');
+  await pressButton(page, 'Date');
+  await page.getByLabel('Calendar').fill('2025-11-28');
+  await pressButton(page, 'Set Date');
+  await page.getByLabel('Calendar').waitFor({ state: 'hidden' });
   for (const playerName of ['S. Dubois', 'A. Kovač', 'E. Lindqvist', 'M. Tremblay']) {
     await fillFields(page, {
       Player: playerName,
@@ -36,6 +47,13 @@ test('Bulk Add with a lot', async ({ page }) => {
   await captureScreen(page, 'bulk-lot-summary');
 });
 
+test('Bulk Add while saving', async ({ page }) => {
+  await openBulkAdd(page, { storage: 'slow' });
+  await fillCardForm(page);
+  await pressButton(page, 'Save & Next');
+  await captureScreen(page, 'bulk-busy');
+});
+
 test('Bulk Add errors and extreme content', async ({ page }) => {
   await openBulkAdd(page, { camera: 'denied' });
   await pressButton(page, 'Lot price');
@@ -47,7 +65,9 @@ test('Bulk Add errors and extreme content', async ({ page }) => {
   await pressButton(page, 'Save & Next');
   await captureScreen(page, 'bulk-errors');
   await pressButton(page, 'Add photo');
+  await captureScreen(page, 'bulk-photo-options');
   await pressButton(page, 'Take Photo');
+  await getButton(page, 'Open Settings').waitFor();
   await captureScreen(page, 'bulk-camera-denied');
   await pressButton(page, 'Done');
   await captureScreen(page, 'bulk-discard');

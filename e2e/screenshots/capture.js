@@ -1,39 +1,36 @@
-const { test } = require('@playwright/test');
+const { expect, test } = require('@playwright/test');
+const { findScreenDefects } = require('./findScreenDefects');
 
 const ANIMATION_DURATION_MS = 400;
 const BOTTOM_INSETS = { notch: 34, 'status-bar': 0 };
+// Injected faults, and two messages that react-native-web logs for any modal.
+const EXPECTED_ERROR_PATTERN = /Injected|BackHandler is not supported|Accessing element\.ref/;
 
-/** Opens the preview with the current phone's safe-area insets and the preview `options`. */
+/** Opens the preview with the current phone's insets and font scale and the preview `options`. */
 async function openApp(page, options) {
-  const { insets } = test.info().project.metadata;
-  await page.goto(`/?${new URLSearchParams({ ...options, insets })}`);
+  const { insets, fontScale = '' } = test.info().project.metadata;
+  // Disconnects live reload, so that saving a source file does not reset the state.
+  await page.routeWebSocket('**/hot', () => {});
+  await page.goto(`/?${new URLSearchParams({ ...options, insets, fontScale })}`);
   await page.getByRole('heading').first().waitFor();
 }
 
-/** Runs in the page. Enlarges text as the system font size does; icons keep their size. */
-function scaleText(fontScale) {
-  const elements = document.querySelectorAll('[dir]:not([data-scaled])');
-  const textStyles = [...elements].map((element) => {
-    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    return { element, fontFamily, fontSize, lineHeight };
-  });
-  for (const { element, fontFamily, fontSize, lineHeight } of textStyles) {
-    if (fontFamily.includes('Outfit')) {
-      element.dataset.scaled = 'true';
-      element.style.fontSize = `${parseFloat(fontSize) * fontScale}px`;
-      element.style.lineHeight = `${parseFloat(lineHeight) * fontScale}px`;
-    }
-  }
+/** Returns the page's uncaught errors and console errors that are not expected. */
+async function getPageErrors(page) {
+  const uncaughtErrors = (await page.pageErrors()).map(String);
+  const consoleErrors = (await page.consoleMessages())
+    .filter((message) => message.type() === 'error')
+    .map((message) => message.text());
+  return [...uncaughtErrors, ...consoleErrors].filter((text) => !EXPECTED_ERROR_PATTERN.test(text));
 }
 
-/** Writes screenshots/<phone>/<name>.png. */
+/** Writes screenshots/<phone>/<name>.png, and checks that state for defects and errors. */
 async function captureScreen(page, name, screenshotOptions) {
   const { project } = test.info();
   await page.waitForTimeout(ANIMATION_DURATION_MS);
-  if (project.metadata.fontScale) {
-    await page.evaluate(scaleText, project.metadata.fontScale);
-  }
   await page.screenshot({ path: `screenshots/${project.name}/${name}.png`, ...screenshotOptions });
+  expect.soft(await page.evaluate(findScreenDefects), `defects in ${name}`).toEqual([]);
+  expect.soft(await getPageErrors(page), `errors before ${name}`).toEqual([]);
 }
 
 /**
@@ -48,7 +45,7 @@ async function captureAboveKeyboard(page, name, { hasTabBar = false } = {}) {
     ? (await page.getByRole('tablist').last().boundingBox()).height
     : BOTTOM_INSETS[insets];
 
-  await page.setViewportSize({ width, height: visibleHeight + coveredHeight });
+  await page.setViewportSize({ width, height: Math.round(visibleHeight + coveredHeight) });
   await captureScreen(page, name, { clip: { x: 0, y: 0, width, height: visibleHeight } });
   await page.setViewportSize({ width, height });
 }

@@ -4,6 +4,7 @@ const {
   createJpegFile,
   fillCardForm,
   fillFields,
+  getButton,
   openPicker,
   pressButton,
   pressTab,
@@ -24,7 +25,11 @@ test('Add Card', async ({ page }) => {
   await captureScreen(page, 'add-errors');
   await fillCardForm(page);
   await chooseFile(page, 'Take Photo', await createJpegFile(page, { width: 1400, height: 1000 }));
+  await getButton(page, 'Retake Photo').waitFor();
   await captureScreen(page, 'add-filled');
+  await pressButton(page, 'Clear form');
+  await captureScreen(page, 'add-clear');
+  await pressButton(page, 'Keep Editing');
   await pressButton(page, 'Save');
   await captureScreen(page, 'detail-landscape-photo');
 });

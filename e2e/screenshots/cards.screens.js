@@ -1,5 +1,5 @@
 const { test } = require('@playwright/test');
-const { pressButton, pressTab } = require('../actions');
+const { getText, pressButton, pressTab } = require('../actions');
 const { captureScreen, openApp } = require('./capture');
 
 test('Cards, empty', async ({ page }) => {
@@ -13,6 +13,8 @@ test('Cards and Card Detail', async ({ page }) => {
   await openApp(page, { seed: 'sample' });
   await pressTab(page, 'Cards');
   await captureScreen(page, 'cards-all');
+  await pressTab(page, 'Sold');
+  await captureScreen(page, 'cards-sold');
   await pressTab(page, 'Inventory');
   await pressButton(page, 'Sort');
   await captureScreen(page, 'cards-sort');
@@ -26,6 +28,8 @@ test('Cards and Card Detail', async ({ page }) => {
     .first()
     .click();
   await captureScreen(page, 'detail-listed');
+  await getText(page, 'Added').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'detail-history');
   await pressButton(page, 'View photo');
   await captureScreen(page, 'detail-photo-viewer');
 });
@@ -36,6 +40,8 @@ test('Cards and Card Detail, extreme content', async ({ page }) => {
   await captureScreen(page, 'cards-extreme');
   await pressButton(page, /^Maximiliano.*Inventory/);
   await captureScreen(page, 'detail-extreme');
+  await getText(page, 'Paid').evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, 'detail-extreme-scrolled');
   await pressButton(page, 'Delete card');
   await captureScreen(page, 'detail-delete');
 });

@@ -33,6 +33,7 @@ test('Sell sheet and the sale on Card Detail', async ({ page }) => {
   await captureScreen(page, 'sale-picker');
   await page.getByRole('menuitem', { name: /^eBay/ }).click();
   await pressButton(page, 'Confirm Sale');
+  await getButton(page, 'Confirm Sale').waitFor({ state: 'hidden' });
   await captureScreen(page, 'sale-detail-sold');
   await pressButton(page, 'Edit sale');
   await pressButton(page, /^eBay fee/);

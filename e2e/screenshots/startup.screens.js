@@ -3,6 +3,22 @@ const { getButton, pressButton } = require('../actions');
 const { downloadBackup, openBackupScreen, pickBackupFile } = require('../backupActions');
 const { captureScreen, openApp } = require('./capture');
 
+/** Runs in the page. Breaks a method that the Dashboard's chart calls while it renders. */
+function failChartRender() {
+  Object.assign(Array.prototype, {
+    findLastIndex() {
+      throw new Error('Injected render error');
+    },
+  });
+}
+
+test('Render error', async ({ page }) => {
+  await page.addInitScript(failChartRender);
+  await openApp(page, { seed: 'one-sale' });
+  await getButton(page, 'Try Again').waitFor();
+  await captureScreen(page, 'startup-render-error');
+});
+
 test('Loading', async ({ page }) => {
   await page.goto('/?storage=slow');
   await page.getByLabel('Opening your collection').waitFor();
