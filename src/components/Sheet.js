@@ -1,7 +1,7 @@
 import { createContext, useContext, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing } from '../theme/theme';
+import { spacing, surfaces } from '../theme/theme';
 import AppModal from './AppModal';
 
 const DismissHandlerContext = createContext(null);
@@ -47,12 +47,7 @@ const Sheet = ({ isVisible, onClose, children, ...modalProps }) => {
 const styles = StyleSheet.create({
   container: { justifyContent: 'flex-end' },
   sheet: {
-    backgroundColor: colors.panel,
-    borderBottomWidth: 0,
-    borderColor: colors.border,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    borderWidth: 1,
+    ...surfaces.sheet,
     flexShrink: 1,
     marginHorizontal: -1,
     marginTop: spacing.xs,

@@ -114,6 +114,14 @@ export const surfaces = {
     borderRadius: radii.panel,
     borderWidth: 1,
   },
+  sheet: {
+    backgroundColor: colors.panel,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: 1,
+  },
   input: {
     backgroundColor: colors.input,
     borderColor: colors.border,

@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
-import { addOpacity, colors, radii, sizes, spacing, surfaces, textStyles } from '../../theme/theme';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { addOpacity, colors, sizes, spacing, surfaces, textStyles } from '../../theme/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import FieldFrame, { getFieldPadding } from './FieldFrame';
@@ -10,6 +11,7 @@ import SelectOption from './SelectOption';
 import { usePickerFrameRef } from './usePickerFrameRef';
 
 const TEXT_LINE_HEIGHT = 22;
+const MAX_LIST_HEIGHT_FRACTION = 0.8;
 
 const renderOption = (option, isSelected) => (
   <SelectOption option={option} isSelected={isSelected} />
@@ -32,7 +34,13 @@ const SelectField = ({
   const { label, isCompact } = frameProps;
   const frameRef = usePickerFrameRef(ref);
   const padding = getFieldPadding(isCompact);
-  const { fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const { width, height, fontScale } = useWindowDimensions();
+  const listSize = {
+    maxHeight: height * MAX_LIST_HEIGHT_FRACTION,
+    paddingBottom: insets.bottom + spacing.sm,
+    width,
+  };
   // The text's padding gives Dropdown's touchable the height of a text input.
   const textPadding = {
     paddingLeft: padding,
@@ -63,8 +71,8 @@ const SelectField = ({
   return (
     <FieldFrame ref={frameRef} {...frameProps}>
       <Dropdown
-        // An anchored list would be as narrow as the field, too narrow for a label and a detail.
-        mode="modal"
+        // Only "auto" has the same layout on every device. "modal" treats some phones as tablets.
+        mode="auto"
         dropdownPosition="bottom"
         data={items}
         value={value}
@@ -90,7 +98,7 @@ const SelectField = ({
         selectedTextProps={{ numberOfLines: 1 }}
         activeColor={addOpacity(colors.accent, 0.08)}
         backgroundColor={colors.backdrop}
-        containerStyle={styles.list}
+        containerStyle={[styles.list, listSize]}
         style={[styles.dropdown, { paddingRight: padding - spacing.xs }]}
         placeholderStyle={[styles.text, styles.placeholder, textPadding]}
         selectedTextStyle={[styles.text, textPadding]}
@@ -103,14 +111,8 @@ const styles = StyleSheet.create({
   dropdown: { flex: 1 },
   text: { ...textStyles.input, color: colors.text, lineHeight: TEXT_LINE_HEIGHT },
   placeholder: { color: colors.placeholder },
-  list: {
-    ...surfaces.panel,
-    borderRadius: radii.dialog,
-    maxHeight: '80%',
-    overflow: 'hidden',
-    paddingBottom: spacing.sm,
-    width: 296,
-  },
+  // A bottom sheet, because a list as wide as the field is too narrow for a label and a detail.
+  list: { ...surfaces.sheet, bottom: 0, left: 0, overflow: 'hidden', position: 'absolute' },
   title: { padding: spacing.gutter, paddingBottom: spacing.sm },
 });
 
