@@ -21,8 +21,8 @@ export function convertToAmount(cents) {
   return (cents / 100).toFixed(2);
 }
 
-export function sumAmounts(amounts) {
-  return convertToAmount(amounts.reduce((cents, amount) => cents + convertToCents(amount), 0));
+export function sumCents(amounts) {
+  return amounts.reduce((cents, amount) => cents + convertToCents(amount), 0);
 }
 
 /** Returns `profit` ÷ `cost` × 100 with at most one decimal, or null when `cost` is 0. */

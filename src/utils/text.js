@@ -1,30 +1,32 @@
 import deburr from 'lodash/deburr';
 
-const ACCENT_OR_NON_ASCII = /[`\u0080-\uFFFF]/;
+const SKIPPED_IN_SEARCH = /[\u0300-\u036F.,'‘’ʼ`´]/g;
+// Letters such as ø and ł, which have no decomposed form.
+const EXTENDED_LATIN_LETTER = /[\u00C0-\u017F]/g;
 
-/** Trims `text`, collapses whitespace, and drops zero-width spaces and replacement characters. */
+/** Trims `text`, collapses whitespace, and drops zero-width spaces and invalid characters. */
 export function cleanText(text) {
   return text
     .normalize('NFC')
-    .replace(/[\u200B\uFFFD]/g, '')
+    .replace(/[\u200B\uFFFD-\uFFFF]/g, '')
     .replace(/\s+/g, ' ')
     .trim();
 }
 
-/** Returns `text` without case, accents or typographic apostrophes, for search and comparison. */
+/** Returns `text` without case, accents or typographic apostrophes, for comparison. */
 export function normalizeText(text) {
-  // The first search normalizes every card, and most names need only the case folded.
-  if (!ACCENT_OR_NON_ASCII.test(text)) {
-    return text.toLowerCase();
-  }
   return deburr(text.normalize('NFD'))
     .toLowerCase()
     .replace(/[‘’ʼ`´]/g, "'");
 }
 
-/** Normalizes `text` and drops the punctuation that people skip: "cj" finds "C.J.". */
+/** Returns `text` without case, accents or the punctuation that people skip: "cj" finds "C.J.". */
 export function normalizeSearchText(text) {
-  return normalizeText(text).replace(/[.,']/g, '');
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(SKIPPED_IN_SEARCH, '')
+    .replace(EXTENDED_LATIN_LETTER, deburr);
 }
 
 /** Splits a search query into normalized terms. */
@@ -51,6 +53,11 @@ export function formatCount(count, noun) {
 /** Joins the truthy elements of `parts` with a middle dot. */
 export function joinParts(parts) {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the truthy elements of `parts` into a label for screen readers. */
+export function joinLabelParts(parts) {
+  return parts.filter(Boolean).join(', ');
 }
 
 /** Returns the upper-case first letters of the first two words of `name`. */

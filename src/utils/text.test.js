@@ -1,4 +1,4 @@
-import { cleanText, formatCount, getInitials } from './text';
+import { cleanText, formatCount, getInitials, normalizeSearchText } from './text';
 
 test('trims and collapses pasted whitespace', () => {
   expect(cleanText(' J.\u00A0 Rivera\u200B\n')).toBe('J. Rivera');
@@ -19,4 +19,8 @@ test.each([
   ['🏀', ''],
 ])('takes the initials of %s', (name, expected) => {
   expect(getInitials(name)).toBe(expected);
+});
+
+test('folds letters without a decomposed form for search', () => {
+  expect(normalizeSearchText('Ł. Ødegård')).toBe('l odegard');
 });

@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 
 /** Cards are stored in pages, in insertion order, so a commit rewrites only the changed page. */
-export const PAGE_SIZE = 100;
+const PAGE_SIZE = 100;
 
 export function createCardPages(cards) {
   return chunk(cards, PAGE_SIZE);
@@ -13,7 +13,7 @@ export function appendCards(pages, cards) {
   const keptPages = hasOpenPage ? pages.slice(0, -1) : pages;
   const newPages = createCardPages(hasOpenPage ? pages.at(-1).concat(cards) : cards);
   // Immer skips frozen values; otherwise it deep-freezes every new card.
-  return keptPages.concat(newPages.map(Object.freeze));
+  return Object.freeze(keptPages.concat(newPages.map(Object.freeze)));
 }
 
 export function getCardsOfPages(pages) {

@@ -1,22 +1,24 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { normalizeSearchText, splitQuery } from '../../utils/text';
 
-// Cards are immutable, so a key stays valid, and it is collected with its card.
-const searchKeysByCard = new WeakMap();
+// A Unicode noncharacter, which cleanText removes from all input.
+const KEY_SEPARATOR = '\uFFFF';
 
-/** Returns the normalized player and brand. No term contains the line break between them. */
-export function getSearchKey(card) {
-  let searchKey = searchKeysByCard.get(card);
-  if (searchKey === undefined) {
-    searchKey = normalizeSearchText(`${card.playerName}\n${card.brand}`);
-    searchKeysByCard.set(card, searchKey);
-  }
-  return searchKey;
-}
+/**
+ * Returns the normalized player and brand of each of `cards`. Normalizing them as one string is
+ * several times faster than one by one.
+ */
+export const getSearchKeys = weakMapMemoize((cards) => {
+  const texts = cards.map((card) => `${card.playerName}\t${card.brand}`);
+  return normalizeSearchText(texts.join(KEY_SEPARATOR)).split(KEY_SEPARATOR);
+});
 
 /** Returns the cards whose player or brand contains every term of `query`. */
 export function searchCards(cards, query) {
-  return splitQuery(query).reduce(
-    (matches, term) => matches.filter((card) => getSearchKey(card).includes(term)),
-    cards,
-  );
+  const terms = splitQuery(query);
+  if (terms.length === 0) {
+    return cards;
+  }
+  const searchKeys = getSearchKeys(cards);
+  return cards.filter((card, index) => terms.every((term) => searchKeys[index].includes(term)));
 }

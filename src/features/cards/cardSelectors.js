@@ -1,13 +1,22 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { findCardIndexes, getCardsOfPages } from './cardPages';
-import { calculateTotals } from './cardTotals';
+import { calculateSubtotals, combineSubtotals } from './cardTotals';
 
 const selectCardPages = (state) => state.committed.cardPages;
 
 /** Selects every card, oldest first. */
 export const selectCards = createSelector([selectCardPages], getCardsOfPages);
 
-export const selectTotals = createSelector([selectCards], calculateTotals);
+/** Creates a selector of `mapCards(page)` for every page. A commit recomputes only changed pages. */
+export function createPageSelector(mapCards) {
+  const mapPage = weakMapMemoize(mapCards);
+  return createSelector([selectCardPages], (pages) => pages.map((page) => mapPage(page)));
+}
+
+export const selectTotals = createSelector(
+  [createPageSelector(calculateSubtotals)],
+  combineSubtotals,
+);
 
 /** Selects the card with `cardId`, or null. */
 export function selectCardById(state, cardId) {

@@ -1,29 +1,30 @@
-import { getSearchKey } from './cardSearch';
+import { getSearchKeys } from './cardSearch';
 
 /**
- * Sorts `cards` stably by sorting their distinct keys with `sortKeys`. A sort without a comparator
- * runs in native code, which is about ten times faster where there is no JIT.
+ * Sorts `cards` stably by the corresponding `keys`, whose distinct values `sortKeys` orders. A sort
+ * without a comparator runs in native code, which is many times faster where there is no JIT.
  */
-function sortByKey(cards, getKey, sortKeys) {
+function sortByKeys(cards, keys, sortKeys) {
   const cardsByKey = new Map();
-  for (const card of cards) {
-    const key = getKey(card);
+  cards.forEach((card, index) => {
+    const key = keys[index];
     if (!cardsByKey.has(key)) {
       cardsByKey.set(key, []);
     }
     cardsByKey.get(key).push(card);
-  }
+  });
   return sortKeys([...cardsByKey.keys()]).flatMap((key) => cardsByKey.get(key));
 }
 
+const getPrices = (cards) => cards.map((card) => Number(card.purchasePrice));
 const sortTexts = (texts) => texts.sort();
 const sortNumbersDescending = (numbers) => [...new Float64Array(numbers).sort().reverse()];
 
 const SORT_FUNCTIONS = {
   newest: (cards) => [...cards].reverse(),
   oldest: (cards) => cards,
-  player: (cards) => sortByKey(cards, getSearchKey, sortTexts),
-  price: (cards) => sortByKey(cards, (card) => Number(card.purchasePrice), sortNumbersDescending),
+  player: (cards) => sortByKeys(cards, getSearchKeys(cards), sortTexts),
+  price: (cards) => sortByKeys(cards, getPrices(cards), sortNumbersDescending),
 };
 
 /** Sorts `cards`, which are in insertion order, by 'newest', 'oldest', 'player' or 'price'. */

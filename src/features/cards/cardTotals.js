@@ -1,34 +1,52 @@
 import Decimal from 'decimal.js';
-import { calculateRoi, roundAmount, sumAmounts } from '../../utils/money';
+import sumBy from 'lodash/sumBy';
+import { calculateRoi, convertToAmount, roundAmount, sumCents } from '../../utils/money';
 import { Status } from './cardModel';
 
 const filterByStatus = (cards, status) => cards.filter((card) => card.status === status);
-const sumCosts = (cards) => sumAmounts(cards.map((card) => card.purchasePrice));
+const sumCostCents = (cards) => sumCents(cards.map((card) => card.purchasePrice));
 
-/**
- * Returns the Dashboard figures for `cards`. The inventory figures include Listed cards. `roi` and
- * `averageProfit` are null when their divisor is 0.
- */
-export function calculateTotals(cards) {
+/** Returns the counts and sums of `cards`, for combineSubtotals. */
+export function calculateSubtotals(cards) {
   const listedCards = filterByStatus(cards, Status.Listed);
   const soldCards = filterByStatus(cards, Status.Sold);
-  const unlistedValue = sumCosts(filterByStatus(cards, Status.Inventory));
-  const listedValue = sumCosts(listedCards);
-  const soldCost = sumCosts(soldCards);
-  const profit = sumAmounts(soldCards.map((card) => card.sale.profit));
-
   return {
     cardCount: cards.length,
-    totalInvestment: sumAmounts([unlistedValue, listedValue, soldCost]),
-    inventoryCount: cards.length - soldCards.length,
-    inventoryValue: sumAmounts([unlistedValue, listedValue]),
     listedCount: listedCards.length,
-    listedValue,
     soldCount: soldCards.length,
-    revenue: sumAmounts(soldCards.map((card) => card.sale.salePrice)),
-    profit,
-    roi: calculateRoi(profit, soldCost),
-    averageProfit:
-      soldCards.length === 0 ? null : roundAmount(Decimal.div(profit, soldCards.length)),
+    unlistedCostCents: sumCostCents(filterByStatus(cards, Status.Inventory)),
+    listedCostCents: sumCostCents(listedCards),
+    soldCostCents: sumCostCents(soldCards),
+    revenueCents: sumCents(soldCards.map((card) => card.sale.salePrice)),
+    profitCents: sumCents(soldCards.map((card) => card.sale.profit)),
   };
+}
+
+/**
+ * Returns the Dashboard figures for the sum of `subtotalsList`. The inventory figures include Listed
+ * cards. `roi` and `averageProfit` are null when their divisor is 0.
+ */
+export function combineSubtotals(subtotalsList) {
+  const sumField = (name) => sumBy(subtotalsList, name);
+  const soldCount = sumField('soldCount');
+  const inventoryCents = sumField('unlistedCostCents') + sumField('listedCostCents');
+  const profit = convertToAmount(sumField('profitCents'));
+
+  return {
+    cardCount: sumField('cardCount'),
+    totalInvestment: convertToAmount(inventoryCents + sumField('soldCostCents')),
+    inventoryCount: sumField('cardCount') - soldCount,
+    inventoryValue: convertToAmount(inventoryCents),
+    listedCount: sumField('listedCount'),
+    listedValue: convertToAmount(sumField('listedCostCents')),
+    soldCount,
+    revenue: convertToAmount(sumField('revenueCents')),
+    profit,
+    roi: calculateRoi(profit, convertToAmount(sumField('soldCostCents'))),
+    averageProfit: soldCount === 0 ? null : roundAmount(Decimal.div(profit, soldCount)),
+  };
+}
+
+export function calculateTotals(cards) {
+  return combineSubtotals([calculateSubtotals(cards)]);
 }

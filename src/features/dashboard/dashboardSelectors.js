@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { findRecentActivity } from '../activity/recentActivity';
-import { selectCards, selectTotals } from '../cards/cardSelectors';
-import { calculateMonthlyProfits } from './monthlyProfits';
+import { createPageSelector, selectCards, selectTotals } from '../cards/cardSelectors';
+import { calculateMonthlyProfits, sumSalesByMonth } from './monthlyProfits';
 
 const THUMBNAIL_COUNT = 4;
 const LATEST_ENTRY_COUNT = 3;
@@ -13,10 +13,10 @@ function findNewestUnsoldCards(cards) {
 
 /** Selects everything that the Dashboard shows on the date `today`. */
 export const selectDashboard = createSelector(
-  [selectCards, selectTotals, (state, today) => today],
-  (cards, totals, today) => ({
+  [selectCards, selectTotals, createPageSelector(sumSalesByMonth), (state, today) => today],
+  (cards, totals, sumsByMonthList, today) => ({
     totals,
-    monthlyProfits: calculateMonthlyProfits(cards, today),
+    monthlyProfits: calculateMonthlyProfits(sumsByMonthList, today),
     newestUnsoldCards: findNewestUnsoldCards(cards),
     latestEntries: findRecentActivity(cards, LATEST_ENTRY_COUNT),
   }),

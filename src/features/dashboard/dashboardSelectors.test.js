@@ -119,24 +119,28 @@ const stepArbitrary = fc.record({
   }),
 });
 
+function expectReferenceFiguresAfterEachStep(steps) {
+  const referenceCards = [];
+  let database = createDatabase();
+
+  for (const step of steps) {
+    database = databaseReducer(database, applyStep(referenceCards, step));
+
+    const { totals, monthlyProfits } = selectDashboard({ committed: database }, TODAY);
+    expect(totals).toEqual(calculateReferenceTotals(referenceCards));
+    expect(monthlyProfits).toEqual(
+      CHART_MONTHS.map((month) => calculateReferenceMonthlyProfit(referenceCards, month)),
+    );
+  }
+}
+
 test('every figure equals the reference calculation after each action of a random sequence', () => {
-  fc.assert(
-    fc.property(fc.array(stepArbitrary, { maxLength: 60, size: 'max' }), (steps) => {
-      const referenceCards = [];
-      let database = createDatabase();
+  const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 60, size: 'max' });
 
-      for (const step of steps) {
-        database = databaseReducer(database, applyStep(referenceCards, step));
-
-        const { totals, monthlyProfits } = selectDashboard({ committed: database }, TODAY);
-        expect(totals).toEqual(calculateReferenceTotals(referenceCards));
-        expect(monthlyProfits).toEqual(
-          CHART_MONTHS.map((month) => calculateReferenceMonthlyProfit(referenceCards, month)),
-        );
-      }
-    }),
-    { seed: 2027, numRuns: 200 },
-  );
+  fc.assert(fc.property(stepsArbitrary, expectReferenceFiguresAfterEachStep), {
+    seed: 2027,
+    numRuns: 200,
+  });
 });
 
 test('selects the four newest unsold cards for the thumbnails', () => {

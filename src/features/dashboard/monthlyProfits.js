@@ -1,24 +1,36 @@
+import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
+import sumBy from 'lodash/sumBy';
 import { getMonthOfDate, listRecentMonths } from '../../utils/dates';
-import { sumAmounts } from '../../utils/money';
+import { convertToAmount, sumCents } from '../../utils/money';
 
 export const MONTH_COUNT = 6;
 
+/** Returns `{ profitCents, saleCount }` for each month in which one of `cards` was sold. */
+export function sumSalesByMonth(cards) {
+  const sales = cards.map((card) => card.sale).filter(Boolean);
+  return mapValues(
+    groupBy(sales, (sale) => getMonthOfDate(sale.saleDate)),
+    (monthSales) => ({
+      profitCents: sumCents(monthSales.map((sale) => sale.profit)),
+      saleCount: monthSales.length,
+    }),
+  );
+}
+
 /**
- * Sums the profit of `cards` by sale date, for the MONTH_COUNT months that end with the month of
- * `today`, oldest first.
+ * Adds up results of sumSalesByMonth for the MONTH_COUNT months that end with the month of `today`,
+ * oldest first.
  *
  * @returns {{ month: string, profit: string, saleCount: number }[]}
  */
-export function calculateMonthlyProfits(cards, today) {
-  const profitsByMonth = new Map(listRecentMonths(today, MONTH_COUNT).map((month) => [month, []]));
-  for (const { sale } of cards) {
-    if (sale !== null) {
-      profitsByMonth.get(getMonthOfDate(sale.saleDate))?.push(sale.profit);
-    }
-  }
-  return [...profitsByMonth].map(([month, profits]) => ({
-    month,
-    profit: sumAmounts(profits),
-    saleCount: profits.length,
-  }));
+export function calculateMonthlyProfits(sumsByMonthList, today) {
+  return listRecentMonths(today, MONTH_COUNT).map((month) => {
+    const monthSums = sumsByMonthList.map((sumsByMonth) => sumsByMonth[month]).filter(Boolean);
+    return {
+      month,
+      profit: convertToAmount(sumBy(monthSums, 'profitCents')),
+      saleCount: sumBy(monthSums, 'saleCount'),
+    };
+  });
 }
