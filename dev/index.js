@@ -9,7 +9,7 @@ import { createBrowserServices } from './services';
 
 /** On a phone, tapping a button leaves the focused input focused. A browser would blur it. */
 function preserveInputFocus(event) {
-  if (event.target.closest('[role="button"]')) {
+  if (event.target.closest('[role="button"], [role="combobox"]')) {
     event.preventDefault();
   }
 }

@@ -54,3 +54,15 @@ test('a wide window shows the app in a phone frame', async ({ page }) => {
 
   await expect(page.frameLocator('iframe').getByText('40 cards · 16 sold')).toBeVisible();
 });
+
+test('a list of 5,000 cards mounts only the rows near the viewport', async ({ page }) => {
+  await page.goto('/?seed=5000');
+  await pressTab(page, 'Cards');
+  const rows = page.getByLabel(/, (cost|profit|loss) /);
+  await rows.first().hover();
+
+  await page.mouse.wheel(0, 2000);
+  await page.waitForTimeout(1500);
+
+  expect(await rows.count()).toBeLessThan(60);
+});

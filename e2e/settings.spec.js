@@ -12,12 +12,16 @@ async function exportCsvFile(page) {
   return { fileName: download.suggestedFilename(), lines: text.trimEnd().split('\r\n') };
 }
 
-test('9. CSV export', async ({ page }) => {
-  await page.goto('/');
-  for (const playerName of ['J. Rivera, Jr.', 'K. Tanaka', 'A. Kovač']) {
+async function addCards(page, playerNames) {
+  for (const playerName of playerNames) {
     await addCard(page, { Player: playerName });
     await pressButton(page, 'Back');
   }
+}
+
+test('9. CSV export', async ({ page }) => {
+  await page.goto('/');
+  await addCards(page, ['J. Rivera, Jr.', 'K. Tanaka', 'A. Kovač']);
 
   const { fileName, lines } = await exportCsvFile(page);
 

@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import { v4 as createUuid } from 'uuid';
 import {
   applyListing,
@@ -57,3 +58,5 @@ export function buildSoldCard(fieldOverrides, termOverrides) {
   });
   return card;
 }
+
+export const buildCards = (cardCount) => times(cardCount, () => buildCard());

@@ -1,5 +1,6 @@
 import { selectCards } from '../src/features/cards/cardSelectors';
 import { getPhotoFilePaths } from '../src/features/photos/photoPaths';
+import { selectSettings } from '../src/features/settings/settingsSlice';
 import { createDatabase } from '../src/store/databaseReducer';
 import { openStore } from '../src/store/openStore';
 import { replaceDatabase } from '../src/store/replaceDatabase';
@@ -34,3 +35,7 @@ export async function readStoredCards(services) {
 }
 
 export const listPhotoFiles = (services) => [...services.photoFiles.files.keys()];
+
+export async function readStoredSettings(services) {
+  return selectSettings(await readStoredState(services));
+}

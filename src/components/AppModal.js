@@ -50,7 +50,7 @@ const AppModal = ({ isVisible, onClose, onHidden, animation = 'fade', contentSty
       <BottomTabBarHeightContext value={undefined}>
         <KeyboardSafeView style={contentStyle}>{children}</KeyboardSafeView>
       </BottomTabBarHeightContext>
-      <ToastHost />
+      {isVisible && <ToastHost />}
     </Modal>
   );
 };

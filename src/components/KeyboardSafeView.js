@@ -13,6 +13,8 @@ const KeyboardSafeView = ({ style, children }) => {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // Otherwise a change of pointerEvents reparents the children, and an input loses focus.
+      collapsable={false}
       keyboardVerticalOffset={-bottomInset}
       style={[styles.container, { paddingTop: insets.top }, style]}
     >

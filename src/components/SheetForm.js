@@ -3,6 +3,7 @@ import { useDisclosure } from '../hooks/useDisclosure';
 import Button from './Button';
 import ButtonRow from './ButtonRow';
 import ConfirmDialog from './ConfirmDialog';
+import { DISCARD_PROMPT } from './discardPrompt';
 import { useSheetDismissHandler } from './Sheet';
 import SheetLayout from './SheetLayout';
 
@@ -57,12 +58,10 @@ const SheetForm = ({
       />
       {/* iOS presents a modal above an open one only if it is a descendant of that modal. */}
       <ConfirmDialog
+        {...DISCARD_PROMPT}
         isVisible={discardDialog.isVisible}
-        icon="pencil-off-outline"
         title="Discard what you entered?"
         message="It hasn't been saved."
-        cancelLabel="Keep Editing"
-        confirmLabel="Discard"
         onConfirm={onClose}
         onClose={discardDialog.close}
       />

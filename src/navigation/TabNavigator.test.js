@@ -1,5 +1,4 @@
-import times from 'lodash/times';
-import { buildCard } from '../../test/builders';
+import { buildCards } from '../../test/builders';
 import { addEntries } from '../../test/bulkAddActions';
 import { renderApp } from '../../test/renderApp';
 import { pressButton, pressTab, typeText } from '../../test/userActions';
@@ -14,7 +13,7 @@ const getRenderedTitles = () => [...new Set(ScreenHeader.mock.calls.map(([props]
 
 beforeEach(async () => {
   await renderApp({
-    cards: times(3, () => buildCard()),
+    cards: buildCards(3),
     settings: { lastBulkSport: 'Hockey', lastBulkCondition: 'Graded' },
   });
   await pressTab('Cards');

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import noop from 'lodash/noop';
 import times from 'lodash/times';
-import { buildCard, buildCardFields } from '../../test/builders';
+import { buildCards, buildCardFields } from '../../test/builders';
 import { delayCalls } from '../../test/clock';
 import { failWrites } from '../../test/fakeStorage';
 import { createSeededServices, readStoredCards } from '../../test/storedData';
@@ -10,8 +10,7 @@ import { addCard, deleteCard, listCard } from '../features/cards/cardsSlice';
 import { NewerFormatError } from './formatVersion';
 import { openStore } from './openStore';
 
-const seedCards = (cardCount) =>
-  createSeededServices({ cards: times(cardCount, () => buildCard()) });
+const seedCards = (cardCount) => createSeededServices({ cards: buildCards(cardCount) });
 
 function editStoredValue({ storage }, key, editValue) {
   storage.values.set(key, editValue(storage.values.get(key)));

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { useToast } from '../components/ToastContext';
 
 /**
- * Returns `commitAction(action)`, which resolves to true once the action or thunk is stored. It
+ * Returns `commitAction(action)`, which resolves to true once the action is stored. It
  * resolves to false while an earlier call is pending, and after showing "Couldn't save".
  */
 export function useCommit() {

@@ -62,9 +62,11 @@ const FieldFrame = ({
         {children}
       </View>
       {error && (
-        <AppText role="alert" aria-live="polite" variant="caption" color={colors.loss}>
-          {error}
-        </AppText>
+        <View aria-live="polite">
+          <AppText role="alert" variant="caption" color={colors.loss}>
+            {error}
+          </AppText>
+        </View>
       )}
     </View>
   );

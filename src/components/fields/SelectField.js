@@ -1,9 +1,10 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { addOpacity, colors, sizes, spacing, surfaces, textStyles } from '../../theme/theme';
+import { joinLabelParts } from '../../utils/text';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import FieldFrame, { getFieldPadding } from './FieldFrame';
@@ -33,6 +34,7 @@ const SelectField = ({
 }) => {
   const { label, isCompact } = frameProps;
   const frameRef = usePickerFrameRef(ref);
+  const dropdownRef = useRef(null);
   const padding = getFieldPadding(isCompact);
   const insets = useSafeAreaInsets();
   const { width, height, fontScale } = useWindowDimensions();
@@ -58,7 +60,7 @@ const SelectField = ({
       options.map((option) => ({
         ...option,
         selectedLabel: (hasShortLabel && option.shortLabel) || option.label,
-        accessibilityLabel: [option.label, option.detail].filter(Boolean).join(', '),
+        accessibilityLabel: joinLabelParts([option.label, option.detail]),
       })),
     [options, hasShortLabel],
   );
@@ -71,6 +73,7 @@ const SelectField = ({
   return (
     <FieldFrame ref={frameRef} {...frameProps}>
       <Dropdown
+        ref={dropdownRef}
         // Only "auto" has the same layout on every device. "modal" treats some phones as tablets.
         mode="auto"
         dropdownPosition="bottom"
@@ -88,6 +91,7 @@ const SelectField = ({
         renderRightIcon={() => hasChevron && CHEVRON}
         flatListProps={{
           accessibilityLabel: undefined,
+          onAccessibilityEscape: () => dropdownRef.current.close(),
           initialNumToRender: items.length,
           ListHeaderComponent: (
             <AppText role="heading" variant="heading" style={styles.title}>

@@ -1,4 +1,5 @@
 import { NewerFormatError } from '../../store/formatVersion';
+import { formatDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 import {
   FreeSpaceError,
@@ -46,4 +47,8 @@ export function getRestoreErrorMessage(error) {
 export function getMissingPhotosMessage(photoCount) {
   const consequence = photoCount === 1 ? 'Its card gets' : 'Their cards get';
   return `This backup is missing ${formatCount(photoCount, 'photo')}. ${consequence} a placeholder.`;
+}
+
+export function formatLastBackup(lastBackupAt) {
+  return lastBackupAt ? `Last backup ${formatDate(lastBackupAt)}` : 'Not backed up yet';
 }

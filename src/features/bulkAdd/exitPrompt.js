@@ -1,3 +1,4 @@
+import { DISCARD_PROMPT } from '../../components/discardPrompt';
 import { getLotSizeSentence, getUnassignedWarning } from './lotText';
 
 export const FINISH_LOT_PROMPT = {
@@ -8,12 +9,7 @@ export const FINISH_LOT_PROMPT = {
   isDestructive: false,
 };
 
-const DISCARD_PROMPT = {
-  icon: 'pencil-off-outline',
-  title: 'Discard this card?',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep Editing',
-};
+const DISCARD_CARD_PROMPT = { ...DISCARD_PROMPT, title: 'Discard this card?' };
 
 /**
  * Returns the ConfirmDialog props to show before leaving Bulk Add, or null to leave at once.
@@ -30,7 +26,7 @@ export function getExitPrompt({ isBack, hasUnsavedCard, lot, currencySymbol }) {
     return null;
   }
   return {
-    ...(hasUnsavedCard ? DISCARD_PROMPT : FINISH_LOT_PROMPT),
+    ...(hasUnsavedCard ? DISCARD_CARD_PROMPT : FINISH_LOT_PROMPT),
     message: sentences.join('\n\n'),
   };
 }

@@ -12,7 +12,7 @@ import { getExitPrompt } from './exitPrompt';
  * Closes the batch whenever Bulk Add is left, after any confirmation. Returns `requestDone` and the
  * props of the ConfirmDialog.
  */
-export function useBulkAddExit({ hasUnsavedCard, lot, currencySymbol }) {
+export function useBulkAddExit({ isSaving, hasUnsavedCard, lot, currencySymbol }) {
   const navigation = useNavigation();
   const { commitAction } = useCommit();
   const dialog = useDisclosure();
@@ -32,6 +32,9 @@ export function useBulkAddExit({ hasUnsavedCard, lot, currencySymbol }) {
   }
 
   function requestExit({ isBack }) {
+    if (isSaving) {
+      return;
+    }
     const prompt = getExitPrompt({ isBack, hasUnsavedCard, lot, currencySymbol });
     if (prompt === null) {
       exitScreen({ isBack });

@@ -91,6 +91,7 @@ export function useCardForm({
     fieldFocus,
     photoFieldProps: { photoPath, photoCapture, onRemove: () => setPhotoPath(null) },
     hasChanges,
+    isSaving,
     isBusy: isSaving || photoCapture.isBusy,
     saveCard: form.handleSubmit(commitCard, fieldFocus.focusFirstError),
     resetForm,

@@ -1,6 +1,6 @@
-import times from 'lodash/times';
 import {
   buildCard,
+  buildCards,
   buildCardFields,
   buildListedCard,
   buildSaleTerms,
@@ -18,7 +18,6 @@ import {
   updateCard,
 } from './cardsSlice';
 
-const buildCards = (count) => times(count, () => buildCard());
 const reduceCard = (card, actions) => actions.reduce(cardsReducer, [[card]])[0][0];
 
 test('starts a new page after 100 cards', () => {

@@ -17,11 +17,8 @@ function formatInventorySummary(
   if (listedCount === 0) {
     return summary;
   }
-  const summaryWithListed = joinParts([
-    formatInteger(inventoryCount),
-    formatAmount(inventoryValue, currencySymbol),
-  ]);
-  return `${summary} (${summaryWithListed} with ${formatInteger(listedCount)} listed)`;
+  const valueText = formatAmount(inventoryValue, currencySymbol);
+  return `${summary}. With ${formatInteger(listedCount)} listed: ${formatInteger(inventoryCount)} · ${valueText}`;
 }
 
 /** Formats the count and value of `segment` from the calculateTotals result of all statuses. */

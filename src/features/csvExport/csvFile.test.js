@@ -1,9 +1,7 @@
-import times from 'lodash/times';
-import { buildCard } from '../../../test/builders';
+import { buildCards } from '../../../test/builders';
 import { formatCardsCsv } from './cardsCsv';
 import { createCsvFile } from './csvFile';
 
-const buildCards = (cardCount) => times(cardCount, () => buildCard());
 const readChunks = (cards, onProgress = jest.fn()) => [
   ...createCsvFile(cards, onProgress).textChunks,
 ];

@@ -70,7 +70,8 @@ export function createRowConverter({ table, columns, format, feeProfiles }) {
 
   function formatCause({ field, message }, cells) {
     const columnName = table.headers[columns[field]] || IMPORT_FIELDS[field].label;
-    const quotedText = cells[field] && `"${truncate(cells[field], { length: MAX_QUOTED_LENGTH })}"`;
+    const quotedText =
+      cells[field] && `"${truncate(cells[field], { length: MAX_QUOTED_LENGTH, omission: '…' })}"`;
     return [columnName, quotedText, message].filter(Boolean).join(' ');
   }
 

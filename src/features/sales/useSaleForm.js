@@ -65,7 +65,7 @@ export function useSaleForm(card, onSaved) {
     preview: findPlatform(previews, values.platformKey),
     previews,
     isFeeCalculated: values.typedFee === '',
-    canResetFee: hasFeeRate(selectedPlatform),
+    isFeeResettable: hasFeeRate(selectedPlatform),
     saveSale: form.handleSubmit(commitSale),
   };
 }

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import ListRow from '../../../components/ListRow';
 import { colors } from '../../../theme/theme';
+import { joinLabelParts } from '../../../utils/text';
 import { selectCurrencySymbol } from '../../settings/settingsSlice';
 import { describeEntry } from '../activityText';
 import { EVENT_APPEARANCE } from '../eventAppearance';
@@ -37,7 +38,7 @@ const ActivityRow = ({ event, card, timestampText, onOpenCard }) => {
         </View>
       }
       hasChevron={false}
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(labelParts)}
       onPress={() => onOpenCard(card.id)}
     />
   );

@@ -10,7 +10,7 @@ import { buildCard, buildSoldCard } from '../../../../test/builders';
 import { advanceClock, delayCalls, setClock } from '../../../../test/clock';
 import { failWrites } from '../../../../test/fakeStorage';
 import { renderApp } from '../../../../test/renderApp';
-import { readStoredState } from '../../../../test/storedData';
+import { readStoredSettings } from '../../../../test/storedData';
 import { fillFields, getField, pressButton, pressTab } from '../../../../test/userActions';
 
 let services;
@@ -31,7 +31,6 @@ async function openRestore(pickedFile = file) {
 }
 
 const editManifest = (editValue) => editJsonEntry(file, 'flipsleeve-backup.json', editValue);
-const readSettings = async () => (await readStoredState(services)).committed.settings;
 
 test('says what the backup holds', async () => {
   await openRestore();
@@ -96,7 +95,7 @@ test('does not turn analytics on', async () => {
 
   await pressButton('Replace and Restore');
 
-  expect((await readSettings()).analyticsEnabled).toBe(false);
+  expect((await readStoredSettings(services)).analyticsEnabled).toBe(false);
 });
 
 test("records the restored file's date as the last backup", async () => {
@@ -104,7 +103,7 @@ test("records the restored file's date as the last backup", async () => {
 
   await pressButton('Replace and Restore');
 
-  expect((await readSettings()).lastBackupAt).toBe('2026-12-28T17:00:00.000Z');
+  expect((await readStoredSettings(services)).lastBackupAt).toBe('2026-12-28T17:00:00.000Z');
 });
 
 test.each([

@@ -31,7 +31,7 @@ function formatLotCaption({ price, members }, currencySymbol) {
 const BatchEntries = () => {
   const { cardIds, lot } = useSelector(selectBulkBatch);
   const currencySymbol = useSelector(selectCurrencySymbol);
-  const { commitAction } = useCommit();
+  const { commitAction, isPending } = useCommit();
   const { showSuccess } = useToast();
   const allEntriesSheet = useDisclosure();
 
@@ -58,7 +58,7 @@ const BatchEntries = () => {
         )}
         {newestFirstIds.slice(0, RECENT_ENTRY_COUNT).map((cardId) => (
           <SlideIn key={cardId}>
-            <BatchEntryRow cardId={cardId} onUndo={undoEntry} />
+            <BatchEntryRow cardId={cardId} isUndoDisabled={isPending} onUndo={undoEntry} />
           </SlideIn>
         ))}
         {cardIds.length > RECENT_ENTRY_COUNT && (
@@ -71,7 +71,9 @@ const BatchEntries = () => {
         subtitle={lotCaption}
         data={newestFirstIds}
         keyExtractor={(cardId) => cardId}
-        renderItem={({ item }) => <BatchEntryRow cardId={item} onUndo={undoEntry} />}
+        renderItem={({ item }) => (
+          <BatchEntryRow cardId={item} isUndoDisabled={isPending} onUndo={undoEntry} />
+        )}
         onClose={allEntriesSheet.close}
       />
     </>

@@ -10,7 +10,7 @@ import CardThumbnail from '../../photos/components/CardThumbnail';
 import { selectCurrencySymbol } from '../../settings/settingsSlice';
 import { selectHasLotShare } from '../bulkAddSelectors';
 
-const BatchEntryRow = ({ cardId, onUndo }) => {
+const BatchEntryRow = ({ cardId, isUndoDisabled, onUndo }) => {
   const card = useCard(cardId);
   const currencySymbol = useSelector(selectCurrencySymbol);
   const hasLotShare = useSelector((state) => selectHasLotShare(state, cardId));
@@ -30,6 +30,7 @@ const BatchEntryRow = ({ cardId, onUndo }) => {
           icon={isNarrow ? undefined : 'undo'}
           label="Undo"
           aria-label={`Undo ${card.playerName}`}
+          disabled={isUndoDisabled}
           onPress={() => onUndo(card)}
         />
       }

@@ -11,7 +11,7 @@ import { selectLastBatchCard } from '../bulkAddSelectors';
 
 const COPIED_FIELDS = ['year', 'brand', 'cardType'];
 
-/** "Same as last" and the suggestions, in a row of constant height so that the fields stay put. */
+/** "Same as last" and the suggestions, in a row of constant height so that the fields do not move. */
 const BulkChipRow = ({ cardForm }) => {
   const lastCard = useSelector(selectLastBatchCard);
   const suggestionChips = useSuggestionChips(cardForm);

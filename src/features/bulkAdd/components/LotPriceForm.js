@@ -47,13 +47,13 @@ const LotPriceForm = ({ lot, currencySymbol, onFinishLot, onClose }) => {
   });
 
   // Finishing with an edited price on screen would fix the shares at the old price.
-  const canFinish = !form.formState.isDirty && hasMembers;
+  const isFinishable = !form.formState.isDirty && hasMembers;
 
   return (
     <SheetForm
       title="One price for the lot"
       submitLabel="Set Price"
-      secondaryButtonProps={canFinish && { label: 'Finish lot', onPress: onFinishLot }}
+      secondaryButtonProps={isFinishable && { label: 'Finish lot', onPress: onFinishLot }}
       hasChanges={form.formState.isDirty}
       isPending={isPending}
       onSubmit={savePrice}

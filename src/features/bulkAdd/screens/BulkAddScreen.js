@@ -35,6 +35,7 @@ const BulkAddScreen = () => {
     onSaved: startNextCard,
   });
   const { requestDone, dialogProps } = useBulkAddExit({
+    isSaving: cardForm.isSaving,
     hasUnsavedCard: cardForm.hasChanges,
     lot,
     currencySymbol,
@@ -54,6 +55,7 @@ const BulkAddScreen = () => {
 
   return (
     <Screen
+      isLocked={cardForm.isSaving}
       header={
         <ScreenHeader title="Bulk Add" isCompact>
           <LotButton lot={lot} currencySymbol={currencySymbol} />

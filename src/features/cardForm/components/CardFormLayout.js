@@ -32,6 +32,7 @@ const CardFormLayout = ({ cardForm, header, children }) => {
 
   return (
     <Screen
+      isLocked={cardForm.isSaving}
       header={header}
       footer={<Button label="Save" isBusy={cardForm.isBusy} onPress={cardForm.saveCard} />}
     >

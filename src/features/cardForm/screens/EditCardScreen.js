@@ -1,5 +1,7 @@
+import noop from 'lodash/noop';
 import { useMemo } from 'react';
 import ConfirmDialog from '../../../components/ConfirmDialog';
+import { DISCARD_PROMPT } from '../../../components/discardPrompt';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { useToast } from '../../../components/ToastContext';
 import { useDisclosure } from '../../../hooks/useDisclosure';
@@ -26,7 +28,10 @@ const EditCardScreen = ({ navigation, route }) => {
     createAction: (fields) => updateCard(card.id, fields),
     onSaved: closeAfterSave,
   });
-  const allowLeaving = useLeaveGuard(cardForm.hasChanges, discardDialog.open);
+  const allowLeaving = useLeaveGuard(
+    cardForm.hasChanges || cardForm.isSaving,
+    cardForm.isSaving ? noop : discardDialog.open,
+  );
 
   function closeScreen() {
     allowLeaving();
@@ -50,12 +55,10 @@ const EditCardScreen = ({ navigation, route }) => {
         header={<ScreenHeader title="Edit Card" onBack={navigation.goBack} />}
       />
       <ConfirmDialog
+        {...DISCARD_PROMPT}
         isVisible={discardDialog.isVisible}
-        icon="pencil-off-outline"
         title="Discard your changes?"
         message="The card will stay as it was."
-        cancelLabel="Keep Editing"
-        confirmLabel="Discard"
         onConfirm={discardChanges}
         onClose={discardDialog.close}
       />

@@ -5,6 +5,7 @@ import Badge from '../../../components/Badge';
 import Touchable from '../../../components/Touchable';
 import { colors, getProfitColor, spacing, surfaces } from '../../../theme/theme';
 import { formatAmount, formatProfit } from '../../../utils/money';
+import { joinLabelParts } from '../../../utils/text';
 import CardThumbnail from '../../photos/components/CardThumbnail';
 import { formatCardSet, getSportName } from '../cardText';
 import StatusBadge from './StatusBadge';
@@ -37,7 +38,7 @@ const CardRow = ({ card, currencySymbol, footnote, onOpen }) => {
   return (
     <Container
       accessible
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(labelParts)}
       onPress={onOpen && (() => onOpen(card.id))}
       style={styles.row}
     >

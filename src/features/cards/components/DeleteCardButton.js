@@ -1,22 +1,10 @@
 import truncate from 'lodash/truncate';
 import ConfirmDialog from '../../../components/ConfirmDialog';
 import IconButton from '../../../components/IconButton';
-import { useToast } from '../../../components/ToastContext';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useCommit } from '../../../store/useCommit';
-import { deleteCard } from '../cardsSlice';
 
-const DeleteCardButton = ({ card, onDeleted }) => {
+const DeleteCardButton = ({ card, onConfirm }) => {
   const dialog = useDisclosure();
-  const { commitAction } = useCommit();
-  const { showSuccess } = useToast();
-
-  async function commitDeletion() {
-    if (await commitAction(deleteCard(card.id))) {
-      onDeleted();
-      showSuccess('Card deleted');
-    }
-  }
 
   return (
     <>
@@ -31,7 +19,7 @@ const DeleteCardButton = ({ card, onDeleted }) => {
             : "This removes the card, its history and its photo. It can't be undone."
         }
         confirmLabel="Delete"
-        onConfirm={commitDeletion}
+        onConfirm={onConfirm}
         onClose={dialog.close}
       />
     </>

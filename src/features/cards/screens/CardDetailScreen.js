@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
@@ -5,13 +6,18 @@ import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import Sheet from '../../../components/Sheet';
+import { useToast } from '../../../components/ToastContext';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useCommit } from '../../../store/useCommit';
 import CardHistory from '../../activity/components/CardHistory';
 import PhotoHeader from '../../photos/components/PhotoHeader';
+import { useCardPhotoCapture } from '../../photos/useCardPhotoCapture';
 import SaleActions from '../../sales/components/SaleActions';
 import SaleForm from '../../sales/components/SaleForm';
 import SalePanel from '../../sales/components/SalePanel';
 import UnsoldCardTiles from '../../sales/components/UnsoldCardTiles';
+import { deleteCard } from '../cardsSlice';
 import CardAttributes from '../components/CardAttributes';
 import CardTitle from '../components/CardTitle';
 import DeleteCardButton from '../components/DeleteCardButton';
@@ -21,10 +27,23 @@ import { useCard } from '../useCard';
 const CardDetailScreen = ({ navigation, route }) => {
   const card = useCard(route.params.cardId);
   const saleSheet = useDisclosure();
+  const photoCapture = useCardPhotoCapture(card.id);
+  const { commitAction, isPending: isDeleting } = useCommit();
+  const { showSuccess } = useToast();
+  const allowLeaving = useLeaveGuard(isDeleting, noop);
+
+  async function commitDeletion() {
+    if (await commitAction(deleteCard(card.id))) {
+      allowLeaving();
+      navigation.popTo('Tabs');
+      showSuccess('Card deleted');
+    }
+  }
 
   return (
     <>
       <Screen
+        isLocked={isDeleting || photoCapture.isBusy}
         header={
           <ScreenHeader onBack={navigation.goBack}>
             <IconButton
@@ -32,7 +51,7 @@ const CardDetailScreen = ({ navigation, route }) => {
               label="Edit card"
               onPress={() => navigation.navigate('EditCard', { cardId: card.id })}
             />
-            <DeleteCardButton card={card} onDeleted={() => navigation.popTo('Tabs')} />
+            <DeleteCardButton card={card} onConfirm={commitDeletion} />
           </ScreenHeader>
         }
         footer={
@@ -46,7 +65,7 @@ const CardDetailScreen = ({ navigation, route }) => {
           )
         }
       >
-        <PhotoHeader card={card} />
+        <PhotoHeader card={card} photoCapture={photoCapture} />
         <CardTitle card={card} />
         {card.sale ? <SalePanel card={card} /> : <UnsoldCardTiles card={card} />}
         <CardAttributes card={card} />

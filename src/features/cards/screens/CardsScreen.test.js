@@ -29,7 +29,7 @@ test('shows the profit on a sold row', async () => {
 
 test.each([
   ['All', '3 cards · $202.50 invested'],
-  ['Inventory', '1 card · $12.50 (2 · $192.50 with 1 listed)'],
+  ['Inventory', '1 card · $12.50. With 1 listed: 2 · $192.50'],
   ['Listed', '1 card · $180.00'],
   ['Sold', '1 card · $50.00 revenue · +$29.20 profit'],
 ])('the %s header reads "%s"', async (segment, expected) => {

@@ -77,14 +77,20 @@ test('ignores a tap while an export is pending', async () => {
   expect(fileSharing.shareTextFile).toHaveBeenCalledTimes(1);
 });
 
-test('reports a failure and allows a retry', async () => {
-  const { fileSharing } = await renderApp({ cards: [buildCard()] });
-  fileSharing.shareTextFile.mockRejectedValue(new Error('ENOSPC'));
+describe('a failed export', () => {
+  beforeEach(async () => {
+    const { fileSharing } = await renderApp({ cards: [buildCard()] });
+    fileSharing.shareTextFile.mockRejectedValue(new Error('ENOSPC'));
+    await startCsvExport();
+  });
 
-  await startCsvExport();
+  test('is reported', () => {
+    expect(screen.getByText("Couldn't export")).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText("Couldn't export")).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Export CSV/ })).toBeEnabled();
+  test('can be retried', () => {
+    expect(screen.getByRole('button', { name: /^Export CSV/ })).toBeEnabled();
+  });
 });
 
 describe('a large export', () => {

@@ -36,11 +36,16 @@ beforeEach(async () => {
   await openImport();
 });
 
-test('previews the counts, the total cost and the rows left out', async () => {
+test('previews the counts and the total cost', async () => {
   await chooseFile(readFixture('personal-sheet.csv'));
 
   expect(screen.getByLabelText('Total cost, $1,314.00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Need a fix, 1')).toBeOnTheScreen();
+});
+
+test('lists the rows left out with their causes', async () => {
+  await chooseFile(readFixture('personal-sheet.csv'));
+
   expect(screen.getByText('Row 7 · K. Tanaka')).toBeOnTheScreen();
   expect(screen.getByText('Cost "trade" is not an amount')).toBeOnTheScreen();
   expect(screen.getByText('Row 9 · Total')).toBeOnTheScreen();
@@ -148,9 +153,14 @@ test('an imported file has nothing new after a relaunch', async () => {
   expect(screen.getByText('Nothing new to import from this file.')).toBeOnTheScreen();
 });
 
+test('says why a file is refused', async () => {
+  await chooseFile('');
+
+  expect(screen.getByText('This file is empty')).toBeOnTheScreen();
+});
+
 test('another file can be chosen after a refusal', async () => {
   await chooseFile('');
-  expect(screen.getByText('This file is empty')).toBeOnTheScreen();
 
   await chooseFile(COMPLETE_FILE, 'Choose Another File');
 

@@ -45,7 +45,6 @@ const DeleteAllDataButton = ({ deletion: { progress, isDeleting, startDeletion }
           value={typedText}
           onChange={setTypedText}
           autoCapitalize="characters"
-          autoCorrect={false}
           returnKeyType="done"
           style={styles.field}
         />

@@ -9,7 +9,7 @@ import SectionHeader from '../../../components/SectionHeader';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useDatabaseReplacement } from '../../../store/useDatabaseReplacement';
 import { colors } from '../../../theme/theme';
-import { formatDate } from '../../../utils/dates';
+import { formatLastBackup } from '../../backup/backupText';
 import ContentTiles from '../../backup/components/ContentTiles';
 import { selectContentCounts } from '../../backup/contentCounts';
 import { selectSettings } from '../../settings/settingsSlice';
@@ -54,7 +54,7 @@ const DeleteAllDataScreen = ({ navigation }) => {
         <ListRow
           icon="backup-restore"
           title="Back up first"
-          subtitle={lastBackupAt ? `Last backup ${formatDate(lastBackupAt)}` : 'Not backed up yet'}
+          subtitle={formatLastBackup(lastBackupAt)}
           disabled={deletion.isDeleting}
           onPress={() => navigation.navigate('Backup')}
         />

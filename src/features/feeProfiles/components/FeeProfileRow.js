@@ -4,6 +4,7 @@ import Icon from '../../../components/Icon';
 import IconTile from '../../../components/IconTile';
 import Touchable from '../../../components/Touchable';
 import { colors, spacing } from '../../../theme/theme';
+import { joinLabelParts } from '../../../utils/text';
 import { findProfileDefaults } from '../builtInProfiles';
 import { formatExamplePayout } from '../examplePayout';
 import { formatFeeRate } from '../feeText';
@@ -17,11 +18,7 @@ const FeeProfileRow = ({ profile, currencySymbol, onPress }) => {
   const labelParts = [profile.name, rateText, `${payout.amount} ${payout.caption}`, note];
 
   return (
-    <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.row}
-    >
+    <Touchable aria-label={joinLabelParts(labelParts)} onPress={onPress} style={styles.row}>
       <IconTile color={tileColor}>
         <AppText variant="row" color={tileColor}>
           {initial}

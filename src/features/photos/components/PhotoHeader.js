@@ -3,13 +3,8 @@ import Badge from '../../../components/Badge';
 import OptionSheet from '../../../components/OptionSheet';
 import Touchable from '../../../components/Touchable';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useServices } from '../../../services/ServicesContext';
-import { useCommit } from '../../../store/useCommit';
 import { colors, sizes, spacing, sportColors } from '../../../theme/theme';
-import { updateCard } from '../../cards/cardsSlice';
 import { getPhotoOptions } from '../photoOptions';
-import { deletePhoto } from '../photoStorage';
-import { usePhotoCapture } from '../usePhotoCapture';
 import { usePhotoUri } from '../usePhotoUri';
 import CardPlaceholder from './CardPlaceholder';
 import PhotoErrorNotice from './PhotoErrorNotice';
@@ -20,21 +15,12 @@ import UncroppedPhoto from './UncroppedPhoto';
 const WINDOW_HEIGHT_FRACTION = 0.29;
 
 /** The whole photo of `card`, which opens full screen, or a placeholder that adds one. */
-const PhotoHeader = ({ card }) => {
-  const { photoFiles } = useServices();
-  const { commitAction } = useCommit();
+const PhotoHeader = ({ card, photoCapture }) => {
   const uri = usePhotoUri(card.photoPath);
   const viewer = useDisclosure();
   const sourceSheet = useDisclosure();
   const windowSize = useWindowDimensions();
   const height = Math.round(windowSize.height * WINDOW_HEIGHT_FRACTION);
-
-  async function attachPhoto(photoPath) {
-    if (!(await commitAction(updateCard(card.id, { photoPath })))) {
-      await deletePhoto(photoFiles, photoPath);
-    }
-  }
-  const photoCapture = usePhotoCapture({ onPhoto: attachPhoto });
 
   return (
     <>

@@ -71,7 +71,7 @@ const SaleForm = ({ initialCard, onClose }) => {
                 currencySymbol={currencySymbol}
 
                 onFocus={editFee}
-                onReset={saleForm.canResetFee ? resetFee : undefined}
+                onReset={saleForm.isFeeResettable ? resetFee : undefined}
               />
             )
           }

@@ -57,7 +57,6 @@ const CurrencyForm = ({ currencySymbol, onClose }) => {
         label="Your own symbol"
         placeholder={`Up to ${MAX_SYMBOL_LENGTH} characters, like zł`}
         autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="done"
         onSubmitEditing={() => saveSymbol()}
       />

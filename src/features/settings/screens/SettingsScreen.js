@@ -9,8 +9,8 @@ import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import SectionHeader from '../../../components/SectionHeader';
 import { colors, spacing } from '../../../theme/theme';
-import { formatDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/text';
+import { formatLastBackup } from '../../backup/backupText';
 import ExportCsvRow from '../../csvExport/components/ExportCsvRow';
 import { selectActiveFeeProfiles } from '../../feeProfiles/feeProfilesSlice';
 import AnalyticsRow from '../components/AnalyticsRow';
@@ -48,7 +48,7 @@ const SettingsScreen = ({ navigation }) => {
         <ListRow
           icon="backup-restore"
           title="Back up and restore"
-          subtitle={lastBackupAt ? `Last backup ${formatDate(lastBackupAt)}` : 'Not backed up yet'}
+          subtitle={formatLastBackup(lastBackupAt)}
           onPress={() => navigation.navigate('Backup')}
         />
       </ListPanel>

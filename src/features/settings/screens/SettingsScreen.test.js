@@ -3,7 +3,7 @@ import { buildCard, buildSoldCard } from '../../../../test/builders';
 import { settleApp } from '../../../../test/clock';
 import { failWrites } from '../../../../test/fakeStorage';
 import { renderApp } from '../../../../test/renderApp';
-import { readStoredState } from '../../../../test/storedData';
+import { readStoredSettings } from '../../../../test/storedData';
 import {
   getField,
   pressButton,
@@ -12,11 +12,9 @@ import {
   typeText,
 } from '../../../../test/userActions';
 import { BUILT_IN_PROFILES } from '../../feeProfiles/builtInProfiles';
-import { selectSettings } from '../settingsSlice';
 
 const getSwitch = () => screen.getByRole('switch', { name: /^Anonymous usage statistics/ });
 const getRadio = (name) => screen.getByRole('radio', { name });
-const readStoredSettings = async (services) => selectSettings(await readStoredState(services));
 
 async function pressElement(element) {
   fireEvent.press(element);

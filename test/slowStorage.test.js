@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+import { buildCard } from './builders';
+import { addEntries, renderBulkAdd } from './bulkAddActions';
+import { delayCalls } from './clock';
+import { renderApp } from './renderApp';
+import {
+  fillCardForm,
+  fillFields,
+  getField,
+  openCard,
+  pressButton,
+  pressSystemBack,
+  pressTab,
+  typeText,
+} from './userActions';
+
+const WRITE_DURATION_MS = 10000;
+
+async function openDetail() {
+  const services = await renderApp({ cards: [buildCard()] });
+  await openCard();
+  return services;
+}
+
+test('Edit Card does not open while Card Detail is writing a photo', async () => {
+  const services = await openDetail();
+  delayCalls(services.photoFiles.writeResizedJpeg, WRITE_DURATION_MS);
+  await pressButton('Add photo');
+  await pressButton('Take Photo');
+
+  await pressButton('Edit card');
+
+  expect(screen.queryByRole('heading', { name: 'Edit Card' })).toBeNull();
+});
+
+test('Card Detail stays open until its deletion is written', async () => {
+  const services = await openDetail();
+  delayCalls(services.storage.setMany, WRITE_DURATION_MS);
+  await pressButton('Delete card');
+  await pressButton('Delete');
+
+  await pressSystemBack();
+
+  expect(screen.getByRole('heading', { name: 'J. Rivera' })).toBeVisible();
+});
+
+test('Edit Card does not offer to discard changes that are being written', async () => {
+  const services = await openDetail();
+  await pressButton('Edit card');
+  await fillFields({ Player: 'D. Okafor' });
+  delayCalls(services.storage.setMany, WRITE_DURATION_MS);
+  await pressButton('Save');
+
+  await pressSystemBack();
+
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+});
+
+test('Bulk Add does not open while Add Card is saving', async () => {
+  const services = await renderApp();
+  await pressTab('Add');
+  await fillCardForm();
+  delayCalls(services.storage.setMany, WRITE_DURATION_MS);
+  await pressButton('Save');
+
+  await pressButton('Bulk Add');
+
+  expect(screen.queryByRole('heading', { name: 'Bulk Add' })).toBeNull();
+});
+
+test('Bulk Add accepts no text that the pending save would then clear', async () => {
+  const services = await renderBulkAdd();
+  delayCalls(services.storage.setMany, WRITE_DURATION_MS);
+  await addEntries(['5']);
+
+  await typeText('Player', 'M. Trem');
+
+  expect(getField('Player')).toHaveDisplayValue('Player 1');
+});
+
+test('a pending Undo disables the others', async () => {
+  const services = await renderBulkAdd();
+  await addEntries(['5', '5']);
+  delayCalls(services.storage.setMany, WRITE_DURATION_MS);
+
+  await pressButton('Undo Player 2');
+
+  expect(screen.getByRole('button', { name: 'Undo Player 1' })).toBeDisabled();
+});
