@@ -21,10 +21,6 @@ export function convertToAmount(cents) {
   return (cents / 100).toFixed(2);
 }
 
-export function sumCents(amounts) {
-  return amounts.reduce((cents, amount) => cents + convertToCents(amount), 0);
-}
-
 /** Returns `profit` ÷ `cost` × 100 with at most one decimal, or null when `cost` is 0. */
 export function calculateRoi(profit, cost) {
   if (Number(cost) === 0) {

@@ -29,6 +29,12 @@ export function normalizeSearchText(text) {
     .replace(EXTENDED_LATIN_LETTER, deburr);
 }
 
+/** Applies normalizeSearchText to all `texts` in one call, which is several times faster. */
+export function normalizeSearchTexts(texts) {
+  // U+FFFF is a noncharacter, which cleanText removes from all input.
+  return normalizeSearchText(texts.join('\uFFFF')).split('\uFFFF', texts.length);
+}
+
 /** Splits a search query into normalized terms. */
 export function splitQuery(query) {
   return normalizeSearchText(cleanText(query)).split(' ').filter(Boolean);

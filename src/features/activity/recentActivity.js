@@ -24,6 +24,10 @@ export function findRecentActivity(cards, maxCount = MAX_ENTRY_COUNT) {
   let cutoffTimestamp = '';
   for (let cardIndex = cards.length - 1; cardIndex >= 0; cardIndex--) {
     const card = cards[cardIndex];
+    // No event is later than `updatedAt`, so most cards need no look at their events.
+    if (card.updatedAt <= cutoffTimestamp) {
+      continue;
+    }
     for (let eventIndex = card.events.length - 1; eventIndex >= 0; eventIndex--) {
       const event = card.events[eventIndex];
       if (event.at > cutoffTimestamp) {

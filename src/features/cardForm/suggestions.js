@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { cleanText, normalizeSearchText } from '../../utils/text';
+import { cleanText, normalizeSearchText, normalizeSearchTexts } from '../../utils/text';
 import { selectCards } from '../cards/cardSelectors';
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -33,22 +33,18 @@ const BUILT_IN_TEXTS = { playerName: [], brand: COMMON_BRANDS, cardType: [] };
 function countFieldValues(cards, fieldName) {
   // Counting exact texts first means that each spelling is normalized once.
   const useCountsByText = new Map();
-  for (const { [fieldName]: text } of [...cards].reverse()) {
-    useCountsByText.set(text, (useCountsByText.get(text) ?? 0) + 1);
-  }
+  const newestFirstTexts = cards.map((card) => card[fieldName]).reverse();
+  newestFirstTexts.forEach((text) =>
+    useCountsByText.set(text, (useCountsByText.get(text) ?? 0) + 1),
+  );
+  const texts = [...new Set([...useCountsByText.keys(), ...BUILT_IN_TEXTS[fieldName]])];
 
   const entriesByKey = new Map();
-  function addText(text, useCount) {
-    const key = normalizeSearchText(text);
-    const entry = entriesByKey.get(key);
-    if (entry) {
-      entry.useCount += useCount;
-    } else {
-      entriesByKey.set(key, { key, text, useCount });
-    }
-  }
-  useCountsByText.forEach((useCount, text) => addText(text, useCount));
-  BUILT_IN_TEXTS[fieldName].forEach((text) => addText(text, 0));
+  normalizeSearchTexts(texts).forEach((key, index) => {
+    const entry = entriesByKey.get(key) ?? { key, text: texts[index], useCount: 0 };
+    entry.useCount += useCountsByText.get(texts[index]) ?? 0;
+    entriesByKey.set(key, entry);
+  });
   return [...entriesByKey.values()];
 }
 

@@ -17,7 +17,7 @@
  * @property {string} status A Status value.
  * @property {string | null} photoPath Relative to the documents directory.
  * @property {string} createdAt
- * @property {string} updatedAt
+ * @property {string} updatedAt Not before any of the card's events.
  * @property {Sale | null} sale Set exactly when `status` is Sold.
  * @property {ActivityEvent[]} events Oldest first.
  * @property {string} [importKey] Identifies the spreadsheet row of an imported card.

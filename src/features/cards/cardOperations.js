@@ -1,5 +1,6 @@
 // The state changes of one card. Each function mutates `card`, which is an Immer draft or a card
 // that is not stored yet, and throws on an invalid status transition.
+import max from 'lodash/max';
 import { v4 as createUuid } from 'uuid';
 import { getTimestamp } from '../../utils/dates';
 import { calculateSale } from '../sales/saleMath';
@@ -31,9 +32,14 @@ function assertStatus(card, expectedStatuses) {
   }
 }
 
+/** Never moves `updatedAt` back, so it is not before any event even after a clock change. */
+function setUpdatedAt(card, timestamp) {
+  card.updatedAt = max([card.updatedAt, timestamp]);
+}
+
 function changeStatus(card, status, eventType, eventMetadata) {
   card.status = status;
-  card.updatedAt = eventMetadata.at;
+  setUpdatedAt(card, eventMetadata.at);
   card.events.push({ ...eventMetadata, cardId: card.id, type: eventType });
 }
 
@@ -52,7 +58,8 @@ export function getStatusBeforeSale(card) {
 
 /** Assigns `fields`. A sold card keeps its fee and gets the profit for its new purchase price. */
 export function applyFields(card, { fields, updatedAt }) {
-  Object.assign(card, fields, { updatedAt });
+  Object.assign(card, fields);
+  setUpdatedAt(card, updatedAt);
   if (card.sale) {
     setSale(card, card.sale.id, card.sale);
   }
@@ -77,7 +84,7 @@ export function applySale(card, { saleId, terms, eventMetadata }) {
 export function applySaleTerms(card, { terms, updatedAt }) {
   assertStatus(card, [Status.Sold]);
   setSale(card, card.sale.id, terms);
-  card.updatedAt = updatedAt;
+  setUpdatedAt(card, updatedAt);
 }
 
 export function applySaleReversal(card, { eventMetadata }) {

@@ -1,4 +1,4 @@
-import { getSearchKeys } from './cardSearch';
+import { normalizeSearchTexts } from '../../utils/text';
 
 /**
  * Sorts `cards` stably by the corresponding `keys`, whose distinct values `sortKeys` orders. A sort
@@ -16,6 +16,7 @@ function sortByKeys(cards, keys, sortKeys) {
   return sortKeys([...cardsByKey.keys()]).flatMap((key) => cardsByKey.get(key));
 }
 
+const getNameKeys = (cards) => normalizeSearchTexts(cards.map((card) => card.playerName));
 const getPrices = (cards) => cards.map((card) => Number(card.purchasePrice));
 const sortTexts = (texts) => texts.sort();
 const sortNumbersDescending = (numbers) => [...new Float64Array(numbers).sort().reverse()];
@@ -23,7 +24,7 @@ const sortNumbersDescending = (numbers) => [...new Float64Array(numbers).sort().
 const SORT_FUNCTIONS = {
   newest: (cards) => [...cards].reverse(),
   oldest: (cards) => cards,
-  player: (cards) => sortByKeys(cards, getSearchKeys(cards), sortTexts),
+  player: (cards) => sortByKeys(cards, getNameKeys(cards), sortTexts),
   price: (cards) => sortByKeys(cards, getPrices(cards), sortNumbersDescending),
 };
 

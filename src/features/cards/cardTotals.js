@@ -1,25 +1,38 @@
 import Decimal from 'decimal.js';
 import sumBy from 'lodash/sumBy';
-import { calculateRoi, convertToAmount, roundAmount, sumCents } from '../../utils/money';
+import { calculateRoi, convertToAmount, convertToCents, roundAmount } from '../../utils/money';
 import { Status } from './cardModel';
 
-const filterByStatus = (cards, status) => cards.filter((card) => card.status === status);
-const sumCostCents = (cards) => sumCents(cards.map((card) => card.purchasePrice));
+const { Listed } = Status;
 
 /** Returns the counts and sums of `cards`, for combineSubtotals. */
 export function calculateSubtotals(cards) {
-  const listedCards = filterByStatus(cards, Status.Listed);
-  const soldCards = filterByStatus(cards, Status.Sold);
-  return {
+  const sums = {
     cardCount: cards.length,
-    listedCount: listedCards.length,
-    soldCount: soldCards.length,
-    unlistedCostCents: sumCostCents(filterByStatus(cards, Status.Inventory)),
-    listedCostCents: sumCostCents(listedCards),
-    soldCostCents: sumCostCents(soldCards),
-    revenueCents: sumCents(soldCards.map((card) => card.sale.salePrice)),
-    profitCents: sumCents(soldCards.map((card) => card.sale.profit)),
+    listedCount: 0,
+    soldCount: 0,
+    unlistedCostCents: 0,
+    listedCostCents: 0,
+    soldCostCents: 0,
+    revenueCents: 0,
+    profitCents: 0,
   };
+  // Metro's inline requires would resolve an imported name again for every card.
+  const getCents = convertToCents;
+  cards.forEach(({ purchasePrice, status, sale }) => {
+    if (sale !== null) {
+      sums.soldCount += 1;
+      sums.soldCostCents += getCents(purchasePrice);
+      sums.revenueCents += getCents(sale.salePrice);
+      sums.profitCents += getCents(sale.profit);
+    } else if (status === Listed) {
+      sums.listedCount += 1;
+      sums.listedCostCents += getCents(purchasePrice);
+    } else {
+      sums.unlistedCostCents += getCents(purchasePrice);
+    }
+  });
+  return sums;
 }
 
 /**

@@ -90,3 +90,10 @@ test("a sold card's new purchase price changes its profit and keeps its fee", ()
 
   expect(sale).toMatchObject({ feeAmount: '6.80', profit: '19.20' });
 });
+
+test('keeps updatedAt when the clock has moved back', () => {
+  const card = buildCard();
+  jest.setSystemTime(new Date('2020-01-01T12:00:00'));
+
+  expect(reduceCard(card, [listCard(card.id)]).updatedAt).toBe('2027-01-09T17:00:00.000Z');
+});

@@ -5,6 +5,7 @@ import { createRowConverter } from './convertRow';
 import { findAmbiguities } from './fileFormat';
 import { findNewEntries } from './findNewEntries';
 import { AMOUNT_FIELDS } from './importFields';
+import { listQuestions } from './listQuestions';
 import { isCentsHeader } from './matchColumns';
 
 /**
@@ -14,6 +15,7 @@ import { isCentsHeader } from './matchColumns';
  * @property {import('./convertRow').ExcludedRow[]} failedRows
  * @property {import('./convertRow').ExcludedRow[]} skippedRows
  * @property {Object<string, import('./fileFormat').Ambiguity | null>} ambiguities
+ * @property {import('./listQuestions').Question[]} questions
  */
 
 // The part of the progress bar that reading the cells takes. Converting the rows takes the rest.
@@ -58,11 +60,13 @@ export async function convertTable(
 
   const entries = listResults('entry');
   const newEntries = await findNewEntries(entries, storedCards, signal);
+  const failedRows = listResults('failedRow');
   return {
     newEntries,
     existingCount: sumBy(entries, 'quantity') - sumBy(newEntries, 'quantity'),
-    failedRows: listResults('failedRow'),
+    failedRows,
     skippedRows: listResults('skippedRow'),
     ambiguities,
+    questions: await listQuestions({ ambiguities, newEntries, failedRows }, signal),
   };
 }

@@ -100,7 +100,7 @@ export async function findNewEntries(entries, storedCards, signal) {
     const id = storedIds.has(entry.id) ? null : entry.id;
     const quantity = matchByBlankCells(entry, countsAfterHash[entryIndex]) + (id === null ? 0 : 1);
     const firstOccurrenceIndex = addCount(nextOccurrenceIndexes, entry.purchaseHash, quantity);
-    return { ...entry, id, quantity, firstOccurrenceIndex };
+    return { firstOccurrenceIndex, ...entry, id, quantity };
   }
   const reducedEntries = await mapInBatches(entries, reduceEntry, { signal });
 

@@ -11,46 +11,20 @@ import { MAX_CARD_COUNT } from './refusals';
  * @typedef {object} Answers The user's valid choices, by question name: decimalSeparator,
  *   dateOrder, and the sport, condition, purchasePrice, purchaseDate and saleDate of rows without one.
  *
- * @typedef {object} Question
- * @property {string} name A key of Answers.
- * @property {string} [example] The text of an ambiguous cell.
- * @property {import('./convertRow').Entry[]} [entries] The entries that lack the value.
- *
  * @typedef {object} ImportPlan
  * @property {import('./convertRow').Entry[]} entries The rows to import.
  * @property {number} cardCount
  * @property {number} existingCount
  * @property {boolean} hasTooManyCards
  * @property {string | null} totalCost Null while it depends on an open question.
- * @property {Question[]} questions
- * @property {Question[]} openQuestions
+ * @property {import('./listQuestions').Question[]} questions
+ * @property {import('./listQuestions').Question[]} openQuestions
  * @property {string[]} notes
  * @property {import('./convertRow').ExcludedRow[]} failedRows
  * @property {import('./convertRow').ExcludedRow[]} skippedRows
  */
 
-const MISSING_VALUE_PREDICATES = {
-  sport: ({ fields }) => fields.sport === null,
-  condition: ({ fields }) => fields.condition === null,
-  purchasePrice: ({ fields }) => fields.purchasePrice === null,
-  purchaseDate: ({ fields }) => fields.purchaseDate === null,
-  saleDate: ({ terms }) => terms?.saleDate === null,
-};
-
 const COST_QUESTION_NAMES = ['decimalSeparator', 'purchasePrice'];
-
-function listQuestions({ ambiguities, newEntries, failedRows }) {
-  if (newEntries.length === 0 && failedRows.length === 0) {
-    return [];
-  }
-  const formatQuestions = Object.entries(ambiguities)
-    .filter(([, ambiguity]) => ambiguity !== null && ambiguity.value === undefined)
-    .map(([name, { example }]) => ({ name, example }));
-  const valueQuestions = Object.entries(MISSING_VALUE_PREDICATES)
-    .map(([name, isMissing]) => ({ name, entries: newEntries.filter(isMissing) }))
-    .filter(({ entries }) => entries.length > 0);
-  return [...formatQuestions, ...valueQuestions];
-}
 
 /** False while either date is an open question, because a comparison with undefined is false. */
 function isSoldBeforePurchase({ fields, terms }, answers) {
@@ -85,8 +59,7 @@ function calculateTotalCost(entries, answers) {
  * @returns {ImportPlan}
  */
 export function planImport(conversion, answers) {
-  const { newEntries, existingCount, failedRows, skippedRows } = conversion;
-  const questions = listQuestions(conversion);
+  const { newEntries, existingCount, failedRows, skippedRows, questions } = conversion;
   const openQuestions = questions.filter(({ name }) => answers[name] === undefined);
   const isOpen = (name) => openQuestions.some((question) => question.name === name);
 

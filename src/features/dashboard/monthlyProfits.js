@@ -1,21 +1,22 @@
-import groupBy from 'lodash/groupBy';
-import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
 import { getMonthOfDate, listRecentMonths } from '../../utils/dates';
-import { convertToAmount, sumCents } from '../../utils/money';
+import { convertToAmount, convertToCents } from '../../utils/money';
 
 export const MONTH_COUNT = 6;
 
 /** Returns `{ profitCents, saleCount }` for each month in which one of `cards` was sold. */
 export function sumSalesByMonth(cards) {
-  const sales = cards.map((card) => card.sale).filter(Boolean);
-  return mapValues(
-    groupBy(sales, (sale) => getMonthOfDate(sale.saleDate)),
-    (monthSales) => ({
-      profitCents: sumCents(monthSales.map((sale) => sale.profit)),
-      saleCount: monthSales.length,
-    }),
-  );
+  const sumsByMonth = new Map();
+  cards.forEach(({ sale }) => {
+    if (sale !== null) {
+      const month = getMonthOfDate(sale.saleDate);
+      const sums = sumsByMonth.get(month) ?? { profitCents: 0, saleCount: 0 };
+      sums.profitCents += convertToCents(sale.profit);
+      sums.saleCount += 1;
+      sumsByMonth.set(month, sums);
+    }
+  });
+  return sumsByMonth;
 }
 
 /**
@@ -26,7 +27,7 @@ export function sumSalesByMonth(cards) {
  */
 export function calculateMonthlyProfits(sumsByMonthList, today) {
   return listRecentMonths(today, MONTH_COUNT).map((month) => {
-    const monthSums = sumsByMonthList.map((sumsByMonth) => sumsByMonth[month]).filter(Boolean);
+    const monthSums = sumsByMonthList.map((sumsByMonth) => sumsByMonth.get(month)).filter(Boolean);
     return {
       month,
       profit: convertToAmount(sumBy(monthSums, 'profitCents')),

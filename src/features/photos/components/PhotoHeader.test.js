@@ -79,3 +79,13 @@ describe('a card with a photo', () => {
     expect(screen.getByTestId('card-placeholder')).toBeVisible();
   });
 });
+
+test('Edit Card offers Take Photo when the photo file is missing', async () => {
+  services = await renderApp({ cards: [buildCard({ photoPath: 'photos/rivera.jpg' })] });
+  services.photoFiles.files.clear();
+  await openCard();
+
+  await pressButton('Edit card');
+
+  expect(screen.getByRole('button', { name: 'Take Photo' })).toBeVisible();
+});
