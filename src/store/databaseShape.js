@@ -1,5 +1,6 @@
 // Checks structure only. The form schema is too slow for a launch, and its date rules would lock
 // the user out after a clock change.
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { CONDITIONS, EventType, SPORTS, Status } from '../features/cards/cardModel';
 
 // These checks run for every card at every launch, so they make as few function calls as they can.
@@ -37,6 +38,9 @@ const isCard = (card) =>
   Array.isArray(card.events) &&
   card.events.every(isEvent);
 
+/** Memoized, so that a page that no migration replaces is checked only once. */
+export const isCardPage = weakMapMemoize((page) => page.every(isCard));
+
 const isString = (value) => typeof value === 'string';
 const isObject = (value) => typeof value === 'object' && value !== null;
 const isFeeProfile = (profile) =>
@@ -48,7 +52,7 @@ const isFeeProfile = (profile) =>
 const isLot = (lot) => isDecimal(lot?.price) && Array.isArray(lot.members);
 
 const SLICE_VALIDATORS = {
-  cardPages: (pages) => Array.isArray(pages) && pages.every((page) => page.every(isCard)),
+  cardPages: (pages) => Array.isArray(pages) && pages.every((page) => isCardPage(page)),
   feeProfiles: (profiles) =>
     Array.isArray(profiles) &&
     profiles.every(isFeeProfile) &&
