@@ -12,7 +12,7 @@ const SEARCH_INTERVAL_MS = 120;
  * Owns its text, so that a keystroke renders only the box, and passes it to the stable callback
  * `onSearch` at most once per SEARCH_INTERVAL_MS. Change its `key` to clear it.
  */
-const SearchBox = ({ label, onSearch }) => {
+const SearchBox = ({ label, onFocus, onSearch }) => {
   const [text, setText] = useState('');
   const searchThrottled = useMemo(() => throttle(onSearch, SEARCH_INTERVAL_MS), [onSearch]);
   useEffect(() => searchThrottled.cancel, [searchThrottled]);
@@ -31,6 +31,7 @@ const SearchBox = ({ label, onSearch }) => {
         placeholder={label}
         value={text}
         onChangeText={changeText}
+        onFocus={onFocus}
         autoCapitalize="none"
         returnKeyType="search"
       />

@@ -2,7 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { normalizeSearchTexts, splitQuery } from '../../utils/text';
 
 /** Returns the distinct players and brands of `cards` as `texts`, and their normalized `keys`. */
-const getSearchKeys = weakMapMemoize((cards) => {
+export const getSearchKeys = weakMapMemoize((cards) => {
   const playerNames = cards.map((card) => card.playerName);
   const texts = [...new Set(playerNames.concat(cards.map((card) => card.brand)))];
   return { texts, keys: normalizeSearchTexts(texts) };

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useFocusedSelector } from '../../store/useFocusedSelector';
 import { selectCurrencySymbol } from '../settings/settingsSlice';
+import { getSearchKeys } from './cardSearch';
 import { selectCards, selectTotals } from './cardSelectors';
 import { sortCards } from './cardSorting';
 import { getSegmentResults } from './segmentResults';
@@ -14,8 +15,12 @@ export function useSegmentResults({ segment, query, sortOrder }) {
   // Sorting comes first, so that a keystroke or a segment change does not repeat it.
   const sortedCards = useMemo(() => sortCards(cards, sortOrder), [cards, sortOrder]);
 
-  return useMemo(
+  const results = useMemo(
     () => getSegmentResults({ cards, sortedCards, totals, segment, query, currencySymbol }),
     [cards, sortedCards, totals, segment, query, currencySymbol],
   );
+
+  // Called when the search box gains focus, so that the first keystroke finds the keys memoized.
+  const prepareSearch = () => getSearchKeys(sortedCards);
+  return { ...results, prepareSearch };
 }

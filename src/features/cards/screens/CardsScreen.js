@@ -21,7 +21,11 @@ const CardBrowser = ({ initialSegment, onOpenCard }) => {
   const [segment, setSegment] = useState(initialSegment);
   const [query, setQuery] = useState('');
   const [sortOrder, setSortOrder] = useState(DEFAULT_SORT_ORDER);
-  const { summary, cards, entries } = useSegmentResults({ segment, query, sortOrder });
+  const { summary, cards, entries, prepareSearch } = useSegmentResults({
+    segment,
+    query,
+    sortOrder,
+  });
 
   const isActivityShown = segment === Segment.RecentActivity;
   const listProps = {
@@ -35,7 +39,7 @@ const CardBrowser = ({ initialSegment, onOpenCard }) => {
       <View style={styles.controls}>
         <SegmentedControl options={SEGMENT_OPTIONS} value={segment} onChange={setSegment} />
         <View style={styles.searchRow}>
-          <SearchBox label="Search player or brand" onSearch={setQuery} />
+          <SearchBox label="Search player or brand" onFocus={prepareSearch} onSearch={setQuery} />
           {!isActivityShown && <SortButton sortOrder={sortOrder} onChange={setSortOrder} />}
         </View>
       </View>
