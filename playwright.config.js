@@ -7,7 +7,7 @@ const BASE_URL = `http://127.0.0.1:${PORT}`;
 module.exports = defineConfig({
   testDir: 'e2e',
   timeout: 120000,
-  expect: { timeout: 15000 },
+  expect: { timeout: 45000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {

@@ -9,7 +9,7 @@ export async function drawCardArt(playerName, index) {
   await document.fonts.load('1px Outfit-Bold');
   const hue = (215 + index * 67) % 360;
   const canvas = Object.assign(document.createElement('canvas'), { width: WIDTH, height: HEIGHT });
-  const context = canvas.getContext('2d');
+  const context = canvas.getContext('2d', { willReadFrequently: true });
 
   context.fillStyle = '#E5E9EF';
   context.fillRect(0, 0, WIDTH, HEIGHT);
@@ -34,5 +34,5 @@ export async function drawCardArt(playerName, index) {
   context.fillStyle = `hsl(${hue} 75% 24%)`;
   context.font = '160px Outfit-Bold';
   context.fillText(String(((index * 37) % 89) + 2), WIDTH / 2, 410);
-  return canvas.toDataURL();
+  return canvas.toDataURL('image/jpeg', 0.95);
 }

@@ -11,7 +11,8 @@ async function resizeToJpeg(sourceUri, maxEdge) {
     Math.round(bitmap.width * scale),
     Math.round(bitmap.height * scale),
   );
-  const context = canvas.getContext('2d');
+  // Keeps the canvas off the GPU, which is slow to read back from.
+  const context = canvas.getContext('2d', { willReadFrequently: true });
   context.imageSmoothingQuality = 'high';
   context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
   return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 });
