@@ -27,7 +27,9 @@ export const ToastProvider = ({ children }) => {
       [toast.title, toast.message].filter(Boolean).join('. '),
     );
     const durationMs = toast.isError || toast.message ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timeoutId = setTimeout(() => setToast(null), durationMs);
+    // The timeout can expire after the next toast is set and before this effect is cleaned up.
+    const hideToast = () => setToast((latestToast) => (latestToast === toast ? null : latestToast));
+    const timeoutId = setTimeout(hideToast, durationMs);
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
