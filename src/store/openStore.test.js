@@ -1,16 +1,30 @@
 import fc from 'fast-check';
 import noop from 'lodash/noop';
 import times from 'lodash/times';
-import { buildCards, buildCardFields } from '../../test/builders';
+import { buildCard, buildCards, buildCardFields } from '../../test/builders';
 import { delayCalls } from '../../test/clock';
 import { failWrites } from '../../test/fakeStorage';
 import { createSeededServices, readStoredCards } from '../../test/storedData';
+import {
+  applyListing,
+  applyUnlisting,
+  createEventMetadata,
+} from '../features/cards/cardOperations';
 import { selectCards } from '../features/cards/cardSelectors';
-import { addCard, deleteCard, listCard } from '../features/cards/cardsSlice';
+import { addCard, deleteCard, importCards, listCard } from '../features/cards/cardsSlice';
 import { NewerFormatError } from './formatVersion';
 import { openStore } from './openStore';
 
 const seedCards = (cardCount) => createSeededServices({ cards: buildCards(cardCount) });
+
+function buildRelistedCard(listingCount) {
+  const card = buildCard();
+  times(listingCount, () => {
+    applyListing(card, { eventMetadata: createEventMetadata() });
+    applyUnlisting(card, { eventMetadata: createEventMetadata() });
+  });
+  return card;
+}
 
 function editStoredValue({ storage }, key, editValue) {
   storage.values.set(key, editValue(storage.values.get(key)));
@@ -83,6 +97,16 @@ describe('committing', () => {
       'persist:root',
       'cards:2',
     ]);
+  });
+
+  test('stores a page that is longer than one storage value may be', async () => {
+    const services = await seedCards(0);
+    const store = await openStore(services);
+    const cards = times(100, () => buildRelistedCard(50));
+
+    await store.dispatch(importCards(cards));
+
+    expect(await readStoredCards(services)).toEqual(cards);
   });
 
   test('hides a change until it is written', async () => {

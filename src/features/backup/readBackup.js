@@ -9,8 +9,8 @@ import { getPagePath, MANIFEST_PATH } from './backupFormat';
 import { RestoreStep } from './restoreSteps';
 import { validateBackup } from './validateBackup';
 
-// Android cannot read a larger value back from its database.
-const MAX_JSON_BYTES = 2e6;
+// A file is read into memory whole. A typical page takes under 0.1 MB.
+const MAX_JSON_BYTES = 20e6;
 
 async function readJson(cacheFiles, { directory, sizesByPath }, path) {
   if (!sizesByPath.has(path) || sizesByPath.get(path) > MAX_JSON_BYTES) {
