@@ -4,7 +4,7 @@ import { createCellParser } from './cells/cellParser';
 import { createPurchaseConverter } from './convertPurchase';
 import { createSaleConverter } from './convertSale';
 import { IMPORT_FIELDS } from './importFields';
-import { hashPurchase } from './importKey';
+import { getPurchaseKey } from './importKey';
 import { getSkipCause } from './skipCause';
 
 /**
@@ -14,7 +14,7 @@ import { getSkipCause } from './skipCause';
  * @property {number} quantity
  * @property {object} fields The card fields.
  * @property {boolean} isShortened
- * @property {string} purchaseHash
+ * @property {string} purchaseKey
  * @property {string} status
  * @property {import('../cards/cardModel').SaleTerms | null} terms
  * @property {string | null} feeSource A FeeSource value.
@@ -93,9 +93,9 @@ export function createRowConverter({ table, columns, format, feeProfiles }) {
     const { fields, isShortened } = convertPurchase(cells);
     const { status, terms, feeSource } = convertSale(cells);
     const quantity = parseCell(cells, 'quantity') ?? 1;
-    const purchaseHash = hashPurchase(fields);
+    const purchaseKey = getPurchaseKey(fields);
     const id = cells.id || null;
-    return { rowNumber, id, quantity, fields, isShortened, purchaseHash, status, terms, feeSource };
+    return { rowNumber, id, quantity, fields, isShortened, purchaseKey, status, terms, feeSource };
   }
 
   return function convertRow({ rowNumber, cells: rawCells }, cells) {

@@ -7,7 +7,7 @@ import { formatImportKey } from './importKey';
 
 /** Creates card number `copyIndex` of `entry`, with `answers` for the values that its row lacks. */
 export function createEntryCard(entry, answers, copyIndex = 0, createdAt = getTimestamp()) {
-  const { id, fields, status, terms, purchaseHash, firstOccurrenceIndex } = entry;
+  const { id, fields, status, terms, purchaseKey, firstOccurrenceIndex } = entry;
   const card = createCard(
     {
       ...fields,
@@ -16,7 +16,7 @@ export function createEntryCard(entry, answers, copyIndex = 0, createdAt = getTi
       condition: fields.condition ?? answers.condition,
       purchasePrice: fields.purchasePrice ?? answers.purchasePrice,
       purchaseDate: fields.purchaseDate ?? answers.purchaseDate,
-      importKey: formatImportKey(purchaseHash, firstOccurrenceIndex + copyIndex),
+      importKey: formatImportKey(purchaseKey, firstOccurrenceIndex + copyIndex),
     },
     createdAt,
   );

@@ -40,11 +40,10 @@ function classifyDate(text) {
     : { text, impliedValue: monthFirst ? DateOrder.MonthFirst : DateOrder.DayFirst };
 }
 
-function listDistinctTexts(cellsOfRows, fields) {
+async function listDistinctTexts(cellsOfRows, fields, signal) {
   const texts = new Set();
-  for (const field of fields) {
-    cellsOfRows.forEach((cells) => texts.add(cells[field]));
-  }
+  const addColumnTexts = (field) => cellsOfRows.forEach((cells) => texts.add(cells[field]));
+  await mapInBatches(fields, addColumnTexts, { signal });
   return [...texts];
 }
 
@@ -62,8 +61,8 @@ async function findAmbiguity(texts, classifyText, signal) {
 /** @returns {Promise<{ decimalSeparator: Ambiguity | null, dateOrder: Ambiguity | null }>} */
 export async function findAmbiguities(cellsOfRows, centsFields, signal) {
   const decimalFields = AMOUNT_FIELDS.filter((field) => !centsFields.includes(field));
-  const amountTexts = listDistinctTexts(cellsOfRows, decimalFields);
-  const dateTexts = listDistinctTexts(cellsOfRows, DATE_FIELDS);
+  const amountTexts = await listDistinctTexts(cellsOfRows, decimalFields, signal);
+  const dateTexts = await listDistinctTexts(cellsOfRows, DATE_FIELDS, signal);
   return {
     decimalSeparator: await findAmbiguity(amountTexts, classifyAmount, signal),
     dateOrder: await findAmbiguity(dateTexts, classifyDate, signal),

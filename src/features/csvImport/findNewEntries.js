@@ -1,5 +1,5 @@
 import { mapInBatches } from '../../utils/mapInBatches';
-import { hashPurchase, parseImportKey } from './importKey';
+import { getPurchaseKey, parseImportKey } from './importKey';
 
 const BLANK_FIELD_SETS = [
   { purchasePrice: null },
@@ -23,15 +23,15 @@ function takeCount(counts, key, maxAmount) {
   return amount;
 }
 
-function getDetailKey(purchaseHash, { gradeLabel }, sale) {
-  return [purchaseHash, gradeLabel, sale?.salePrice].join('\n');
+function getDetailKey(purchaseKey, { gradeLabel }, sale) {
+  return [purchaseKey, gradeLabel, sale?.salePrice].join('\n');
 }
 
-/** Counts the imported cards that no id in `fileIds` refers to, by hash and by detail key. */
+/** Counts the imported cards that no id in `fileIds` refers to, by purchase and detail key. */
 async function indexStoredCards(storedCards, fileIds, signal) {
   const index = {
     storedIds: new Set(),
-    countsByHash: new Map(),
+    countsByPurchaseKey: new Map(),
     countsByDetailKey: new Map(),
     nextOccurrenceIndexes: new Map(),
   };
@@ -41,12 +41,12 @@ async function indexStoredCards(storedCards, fileIds, signal) {
     if (!card.importKey) {
       return;
     }
-    const { purchaseHash, occurrenceIndex } = parseImportKey(card.importKey);
-    const nextIndex = index.nextOccurrenceIndexes.get(purchaseHash) ?? 0;
-    index.nextOccurrenceIndexes.set(purchaseHash, Math.max(nextIndex, occurrenceIndex + 1));
+    const { purchaseKey, occurrenceIndex } = parseImportKey(card.importKey);
+    const nextIndex = index.nextOccurrenceIndexes.get(purchaseKey) ?? 0;
+    index.nextOccurrenceIndexes.set(purchaseKey, Math.max(nextIndex, occurrenceIndex + 1));
     if (!fileIds.has(card.id)) {
-      addCount(index.countsByHash, purchaseHash, 1);
-      addCount(index.countsByDetailKey, getDetailKey(purchaseHash, card, card.sale), 1);
+      addCount(index.countsByPurchaseKey, purchaseKey, 1);
+      addCount(index.countsByDetailKey, getDetailKey(purchaseKey, card, card.sale), 1);
     }
   }
 
@@ -63,32 +63,32 @@ async function indexStoredCards(storedCards, fileIds, signal) {
  */
 export async function findNewEntries(entries, storedCards, signal) {
   const fileIds = new Set(entries.map((entry) => entry.id));
-  const { storedIds, countsByHash, countsByDetailKey, nextOccurrenceIndexes } =
+  const { storedIds, countsByPurchaseKey, countsByDetailKey, nextOccurrenceIndexes } =
     await indexStoredCards(storedCards, fileIds, signal);
 
-  function matchByDetails({ id, quantity, purchaseHash, fields, terms }) {
+  function matchByDetails({ id, quantity, purchaseKey, fields, terms }) {
     const countWithoutId = id === null ? quantity : quantity - 1;
-    const detailKey = getDetailKey(purchaseHash, fields, terms);
+    const detailKey = getDetailKey(purchaseKey, fields, terms);
     const matchedCount = takeCount(countsByDetailKey, detailKey, countWithoutId);
-    return countWithoutId - takeCount(countsByHash, purchaseHash, matchedCount);
+    return countWithoutId - takeCount(countsByPurchaseKey, purchaseKey, matchedCount);
   }
   const countsAfterDetails = await mapInBatches(entries, matchByDetails, { signal });
 
-  function matchByHash({ purchaseHash }, entryIndex) {
+  function matchByPurchase({ purchaseKey }, entryIndex) {
     const count = countsAfterDetails[entryIndex];
-    return count - takeCount(countsByHash, purchaseHash, count);
+    return count - takeCount(countsByPurchaseKey, purchaseKey, count);
   }
-  const countsAfterHash = await mapInBatches(entries, matchByHash, { signal });
+  const countsAfterPurchase = await mapInBatches(entries, matchByPurchase, { signal });
 
   // The user may have filled in a cost or date that was blank at the earlier import.
-  const hasUnmatchedCards = [...countsByHash.values()].some((count) => count > 0);
+  const hasUnmatchedCards = [...countsByPurchaseKey.values()].some((count) => count > 0);
   function matchByBlankCells({ fields }, count) {
     let unmatchedCount = count;
     for (const blankFields of BLANK_FIELD_SETS) {
       if (hasUnmatchedCards && unmatchedCount > 0) {
         unmatchedCount -= takeCount(
-          countsByHash,
-          hashPurchase({ ...fields, ...blankFields }),
+          countsByPurchaseKey,
+          getPurchaseKey({ ...fields, ...blankFields }),
           unmatchedCount,
         );
       }
@@ -98,8 +98,9 @@ export async function findNewEntries(entries, storedCards, signal) {
 
   function reduceEntry(entry, entryIndex) {
     const id = storedIds.has(entry.id) ? null : entry.id;
-    const quantity = matchByBlankCells(entry, countsAfterHash[entryIndex]) + (id === null ? 0 : 1);
-    const firstOccurrenceIndex = addCount(nextOccurrenceIndexes, entry.purchaseHash, quantity);
+    const quantity =
+      matchByBlankCells(entry, countsAfterPurchase[entryIndex]) + (id === null ? 0 : 1);
+    const firstOccurrenceIndex = addCount(nextOccurrenceIndexes, entry.purchaseKey, quantity);
     return { firstOccurrenceIndex, ...entry, id, quantity };
   }
   const reducedEntries = await mapInBatches(entries, reduceEntry, { signal });

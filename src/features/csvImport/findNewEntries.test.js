@@ -17,8 +17,8 @@ test('identical rows are separate cards with consecutive import keys', async () 
   const { cards } = await importCsv([HEADER, ROW, ROW]);
 
   expect(cards.map((card) => card.importKey)).toEqual([
-    'a193b7c1-f4b8-5994-a500-6694053f66d9:0',
-    'a193b7c1-f4b8-5994-a500-6694053f66d9:1',
+    'j. rivera\n\n\n\n12.50\n2026-03-14:0',
+    'j. rivera\n\n\n\n12.50\n2026-03-14:1',
   ]);
 });
 
@@ -27,6 +27,12 @@ test('adds only the copy that the file has gained', async () => {
     existingCount: 2,
     cards: [{ importKey: expect.stringMatching(/:2$/) }],
   });
+});
+
+test('recognizes a row whose text contains a colon', async () => {
+  const row = 'Rookie Stars: Rivera,12.50,2026-03-14,';
+
+  expect(await importTwice([row], [row])).toMatchObject({ existingCount: 1, cards: [] });
 });
 
 test('adds the difference of a raised quantity', async () => {
