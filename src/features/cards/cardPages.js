@@ -16,6 +16,31 @@ export function appendCards(pages, cards) {
   return Object.freeze(keptPages.concat(newPages.map(Object.freeze)));
 }
 
+/**
+ * Returns `pages` with the purchase prices in the Map `pricesById`. It reads only as many of the
+ * newest pages as hold those cards, and a page with no changed price stays the same array.
+ */
+export function replacePurchasePrices(pages, pricesById) {
+  const hasNewPrice = ({ id, purchasePrice }) =>
+    pricesById.has(id) && pricesById.get(id) !== purchasePrice;
+  const repriceCard = (card) =>
+    hasNewPrice(card) ? { ...card, purchasePrice: pricesById.get(card.id) } : card;
+
+  const newPages = [...pages];
+  let remainingCount = pricesById.size;
+  for (let pageIndex = pages.length - 1; remainingCount > 0; pageIndex--) {
+    if (pageIndex < 0) {
+      throw new Error(`${remainingCount} of the ids in pricesById belong to no card`);
+    }
+    const page = pages[pageIndex];
+    remainingCount -= page.filter((card) => pricesById.has(card.id)).length;
+    if (page.some(hasNewPrice)) {
+      newPages[pageIndex] = Object.freeze(page.map(repriceCard));
+    }
+  }
+  return Object.freeze(newPages);
+}
+
 export function getCardsOfPages(pages) {
   return [].concat(...pages);
 }

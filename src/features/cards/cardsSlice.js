@@ -11,7 +11,7 @@ import {
   createCard,
   createEventMetadata,
 } from './cardOperations';
-import { appendCards, findCardIndexes } from './cardPages';
+import { appendCards, findCardIndexes, replacePurchasePrices } from './cardPages';
 
 function getCardIndexes(pages, cardId) {
   // Searching the Immer draft would create a proxy for every card.
@@ -63,9 +63,10 @@ const cardsSlice = createSlice({
       pages[pageIndex] = original(pages)[pageIndex].filter((card, index) => index !== cardIndex);
     },
     setPurchasePrices(pages, { payload: allocations }) {
-      for (const { cardId, purchasePrice } of allocations) {
-        getCardDraft(pages, cardId).purchasePrice = purchasePrice;
-      }
+      const pricesById = new Map(
+        allocations.map(({ cardId, purchasePrice }) => [cardId, purchasePrice]),
+      );
+      return replacePurchasePrices(original(pages), pricesById);
     },
   },
 });

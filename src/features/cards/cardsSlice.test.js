@@ -14,6 +14,7 @@ import {
   listCard,
   revertSale,
   sellCard,
+  setPurchasePrices,
   unlistCard,
   updateCard,
 } from './cardsSlice';
@@ -45,6 +46,34 @@ test('keeps later pages at their index when a page becomes empty', () => {
     [],
     [secondCard],
   ]);
+});
+
+describe('setPurchasePrices', () => {
+  const repriceCards = (pages, cards, purchasePrice) =>
+    cardsReducer(pages, setPurchasePrices(cards.map(({ id }) => ({ cardId: id, purchasePrice }))));
+
+  test('changes only the given cards, across pages', () => {
+    const pages = [buildCards(2), [], buildCards(2)];
+
+    const newPages = repriceCards(pages, [pages[0][1], pages[2][0]], '2.50');
+
+    expect(newPages.flat().map((card) => card.purchasePrice)).toEqual([
+      '10.00',
+      '2.50',
+      '2.50',
+      '10.00',
+    ]);
+  });
+
+  test('does not replace a page whose prices stay the same', () => {
+    const page = buildCards(2);
+
+    expect(repriceCards([page], page, '10.00')[0]).toBe(page);
+  });
+
+  test('rejects the id of a card that is not stored', () => {
+    expect(() => repriceCards([buildCards(2)], [buildCard()], '2.50')).toThrow('belong to no card');
+  });
 });
 
 test('records an event for every status change', () => {
