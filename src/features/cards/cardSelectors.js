@@ -7,16 +7,14 @@ const selectCardPages = (state) => state.committed.cardPages;
 /** Selects every card, oldest first. */
 export const selectCards = createSelector([selectCardPages], getCardsOfPages);
 
-/** Creates a selector of `mapCards(page)` for every page. A commit recomputes only changed pages. */
-export function createPageSelector(mapCards) {
-  const mapPage = weakMapMemoize(mapCards);
-  return createSelector([selectCardPages], (pages) => pages.map((page) => mapPage(page)));
-}
+// A commit recomputes only its changed pages.
+const getPageSubtotals = weakMapMemoize(calculateSubtotals);
 
-export const selectTotals = createSelector(
-  [createPageSelector(calculateSubtotals)],
-  combineSubtotals,
+export const selectPageSubtotals = createSelector([selectCardPages], (pages) =>
+  pages.map((page) => getPageSubtotals(page)),
 );
+
+export const selectTotals = createSelector([selectPageSubtotals], combineSubtotals);
 
 /** Selects the card with `cardId`, or null. */
 export function selectCardById(state, cardId) {

@@ -1,11 +1,19 @@
 import Decimal from 'decimal.js';
 import sumBy from 'lodash/sumBy';
+import { getMonthOfDate } from '../../utils/dates';
 import { calculateRoi, convertToAmount, convertToCents, roundAmount } from '../../utils/money';
 import { Status } from './cardModel';
 
 const { Listed } = Status;
 
-/** Returns the counts and sums of `cards`, for combineSubtotals. */
+function addMonthlySale(sumsByMonth, month, profitCents) {
+  const monthSums = sumsByMonth.get(month) ?? { profitCents: 0, saleCount: 0 };
+  monthSums.profitCents += profitCents;
+  monthSums.saleCount += 1;
+  sumsByMonth.set(month, monthSums);
+}
+
+/** Returns the counts and sums of `cards`, for combineSubtotals and the Dashboard's chart. */
 export function calculateSubtotals(cards) {
   const sums = {
     cardCount: cards.length,
@@ -16,15 +24,19 @@ export function calculateSubtotals(cards) {
     soldCostCents: 0,
     revenueCents: 0,
     profitCents: 0,
+    sumsByMonth: new Map(),
   };
   // Metro's inline requires would resolve an imported name again for every card.
   const getCents = convertToCents;
+  const getMonth = getMonthOfDate;
   cards.forEach(({ purchasePrice, status, sale }) => {
     if (sale !== null) {
+      const profitCents = getCents(sale.profit);
       sums.soldCount += 1;
       sums.soldCostCents += getCents(purchasePrice);
       sums.revenueCents += getCents(sale.salePrice);
-      sums.profitCents += getCents(sale.profit);
+      sums.profitCents += profitCents;
+      addMonthlySale(sums.sumsByMonth, getMonth(sale.saleDate), profitCents);
     } else if (status === Listed) {
       sums.listedCount += 1;
       sums.listedCostCents += getCents(purchasePrice);

@@ -1,22 +1,27 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { findRecentActivity } from '../activity/recentActivity';
-import { createPageSelector, selectCards, selectTotals } from '../cards/cardSelectors';
-import { calculateMonthlyProfits, sumSalesByMonth } from './monthlyProfits';
+import { selectCards, selectPageSubtotals, selectTotals } from '../cards/cardSelectors';
+import { calculateMonthlyProfits } from './monthlyProfits';
 
 const THUMBNAIL_COUNT = 4;
 const LATEST_ENTRY_COUNT = 3;
 
 function findNewestUnsoldCards(cards) {
-  const unsoldCards = cards.filter((card) => card.sale === null);
-  return unsoldCards.slice(-THUMBNAIL_COUNT).reverse();
+  const unsoldCards = [];
+  for (let index = cards.length - 1; index >= 0 && unsoldCards.length < THUMBNAIL_COUNT; index--) {
+    if (cards[index].sale === null) {
+      unsoldCards.push(cards[index]);
+    }
+  }
+  return unsoldCards;
 }
 
 /** Selects everything that the Dashboard shows on the date `today`. */
 export const selectDashboard = createSelector(
-  [selectCards, selectTotals, createPageSelector(sumSalesByMonth), (state, today) => today],
-  (cards, totals, sumsByMonthList, today) => ({
+  [selectCards, selectTotals, selectPageSubtotals, (state, today) => today],
+  (cards, totals, subtotalsList, today) => ({
     totals,
-    monthlyProfits: calculateMonthlyProfits(sumsByMonthList, today),
+    monthlyProfits: calculateMonthlyProfits(subtotalsList, today),
     newestUnsoldCards: findNewestUnsoldCards(cards),
     latestEntries: findRecentActivity(cards, LATEST_ENTRY_COUNT),
   }),

@@ -1,5 +1,6 @@
 import { buildCard, buildSoldCard } from '../../../test/builders';
-import { calculateMonthlyProfits, sumSalesByMonth } from './monthlyProfits';
+import { calculateSubtotals } from '../cards/cardTotals';
+import { calculateMonthlyProfits } from './monthlyProfits';
 
 test('sums profit by sale date for the last six calendar months', () => {
   const cards = [
@@ -10,7 +11,7 @@ test('sums profit by sale date for the last six calendar months', () => {
     buildSoldCard({ purchasePrice: '100.00' }, { saleDate: '2026-12-07' }),
   ];
 
-  expect(calculateMonthlyProfits([sumSalesByMonth(cards)], '2027-01-09')).toEqual([
+  expect(calculateMonthlyProfits([calculateSubtotals(cards)], '2027-01-09')).toEqual([
     { month: '2026-08', profit: '29.20', saleCount: 1 },
     { month: '2026-09', profit: '0.00', saleCount: 0 },
     { month: '2026-10', profit: '0.00', saleCount: 0 },
