@@ -37,9 +37,23 @@ export function deleteDroppedPhotos(photoFiles, previousDatabase, database) {
 
 /** Deletes each file in the photo directory that no card or draft of `database` refers to. */
 export async function deleteUnreferencedFiles(photoFiles, database, { onProgress } = {}) {
+  const storedPaths = await photoFiles.listFiles();
   const referencedPaths = getReferencedPhotoPaths(database).flatMap(getPhotoFilePaths);
-  const unreferencedPaths = difference(await photoFiles.listFiles(), referencedPaths);
+  const unreferencedPaths = difference(storedPaths, referencedPaths);
   await mapSequentially(unreferencedPaths, (path) => photoFiles.deleteFile(path).catch(noop), {
     onProgress,
   });
+}
+
+/**
+ * Starts deleteUnreferencedFiles in the background, because listing thousands of files would delay
+ * the launch. Returns a `photoFiles` whose writes wait for it, so that it deletes no new photo.
+ */
+export function startPhotoCleanup(photoFiles, database) {
+  const cleanup = deleteUnreferencedFiles(photoFiles, database).catch(noop);
+  return {
+    ...photoFiles,
+    writeResizedJpeg: (...args) => cleanup.then(() => photoFiles.writeResizedJpeg(...args)),
+    moveFromCache: (...args) => cleanup.then(() => photoFiles.moveFromCache(...args)),
+  };
 }

@@ -1,9 +1,12 @@
+import { screen } from '@testing-library/react-native';
 import { buildCard } from '../../../test/builders';
 import { advanceClock, delayCalls } from '../../../test/clock';
 import { failWrites } from '../../../test/fakeStorage';
 import { launchApp } from '../../../test/renderApp';
 import { createSeededServices, listPhotoFiles, readStoredCards } from '../../../test/storedData';
-import { openCard, pressButton } from '../../../test/userActions';
+import { openCard, pressButton, pressTab } from '../../../test/userActions';
+import { createDatabase } from '../../store/databaseReducer';
+import { startPhotoCleanup } from './photoCleanup';
 import { getPhotoFilePaths } from './photoPaths';
 
 const OLD_PATHS = ['photos/old.jpg', 'photos/old.thumb.jpg'];
@@ -87,4 +90,36 @@ describe('launching with an unreferenced file', () => {
 
     expect(listPhotoFiles(services)).toEqual([...OLD_PATHS, 'photos/unreferenced.jpg']);
   });
+});
+
+describe('launching while listFiles takes 60 seconds', () => {
+  beforeEach(async () => {
+    delayCalls(services.photoFiles.listFiles, 60000);
+    await launchApp(services);
+  });
+
+  test('shows the Dashboard before the cleanup ends', () => {
+    expect(screen.getByLabelText('Total Investment, $10.00')).toBeOnTheScreen();
+  });
+
+  test('keeps a photo that is taken before the cleanup ends', async () => {
+    await pressTab('Add');
+    await pressButton('Take Photo');
+
+    await advanceClock(60000);
+
+    expect(listPhotoFiles(services)).toHaveLength(4);
+  });
+});
+
+test('keeps a photo that is restored before the cleanup ends', async () => {
+  await services.cacheFiles.createDirectory('work');
+  await services.cacheFiles.writeText('work/new.jpg', '{}');
+  delayCalls(services.photoFiles.listFiles, 60000);
+  const photoFiles = startPhotoCleanup(services.photoFiles, createDatabase());
+
+  photoFiles.moveFromCache('work/new.jpg', 'photos/new.jpg');
+  await jest.runAllTimersAsync();
+
+  expect(listPhotoFiles(services)).toEqual(['photos/new.jpg']);
 });

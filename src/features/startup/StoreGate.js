@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
-import { useServices } from '../../services/ServicesContext';
+import { ServicesContext, useServices } from '../../services/ServicesContext';
 import { NewerFormatError } from '../../store/formatVersion';
+import { startPhotoCleanup } from '../photos/photoCleanup';
 import { openCollection } from './openCollection';
 import LoadingScreen from './screens/LoadingScreen';
 import RecoveryScreen from './screens/RecoveryScreen';
@@ -16,7 +17,10 @@ const StoreGate = ({ children }) => {
 
   useEffect(() => {
     openCollection(services).then(
-      (store) => setResult({ attemptNumber, store }),
+      (store) => {
+        const photoFiles = startPhotoCleanup(services.photoFiles, store.getState().committed);
+        setResult({ attemptNumber, store, services: { ...services, photoFiles } });
+      },
       (error) => {
         if (error instanceof NewerFormatError) {
           setIsNewerFormat(true);
@@ -47,7 +51,11 @@ const StoreGate = ({ children }) => {
       />
     );
   }
-  return <Provider store={result.store}>{children}</Provider>;
+  return (
+    <ServicesContext value={result.services}>
+      <Provider store={result.store}>{children}</Provider>
+    </ServicesContext>
+  );
 };
 
 export default StoreGate;

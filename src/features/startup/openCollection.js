@@ -1,10 +1,10 @@
 import noop from 'lodash/noop';
 import { openStore } from '../../store/openStore';
 import { trackCommit } from '../analytics/trackCommit';
-import { deleteDroppedPhotos, deleteUnreferencedFiles } from '../photos/photoCleanup';
+import { deleteDroppedPhotos } from '../photos/photoCleanup';
 
 /**
- * Opens the store, connects the effects of a commit, and deletes the files that earlier runs left.
+ * Opens the store, connects the effects of a commit, and deletes leftover temporary files.
  * Rejects without touching any file if the stored data cannot be loaded.
  */
 export async function openCollection(services) {
@@ -17,12 +17,9 @@ export async function openCollection(services) {
 
   const store = await openStore(services, runCommitEffects);
 
-  // Awaited so that no new photo is mistaken for a leftover. A failure must not lock the user out
+  // Awaited so that no new file is mistaken for a leftover. A failure must not lock the user out
   // of their cards, and the next launch repeats each step.
   await deviceStorage.prepareDirectories().catch(noop);
-  await Promise.allSettled([
-    deviceStorage.deleteTemporaryFiles(),
-    deleteUnreferencedFiles(photoFiles, store.getState().committed),
-  ]);
+  await deviceStorage.deleteTemporaryFiles().catch(noop);
   return store;
 }
