@@ -47,6 +47,9 @@ async function captureAboveKeyboard(page, name, { hasTabBar = false } = {}) {
 
   await page.setViewportSize({ width, height: Math.round(visibleHeight + coveredHeight) });
   await captureScreen(page, name, { clip: { x: 0, y: 0, width, height: visibleHeight } });
+  await expect
+    .soft(page.locator('input:focus'), `focused field in ${name}`)
+    .toBeInViewport({ ratio: 0.95 });
   await page.setViewportSize({ width, height });
 }
 

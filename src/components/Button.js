@@ -1,4 +1,5 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIsVeryNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { useThrottledPress } from '../hooks/useThrottledPress';
 import { addOpacity, colors, radii, sizes, spacing, surfaces } from '../theme/theme';
 import AppText from './AppText';
@@ -26,6 +27,7 @@ const Button = ({
 }) => {
   const { textColor, surface } = VARIANTS[variant];
   const pressThrottled = useThrottledPress(onPress);
+  const isVeryNarrow = useIsVeryNarrowWindow();
 
   return (
     <Touchable
@@ -36,32 +38,39 @@ const Button = ({
       style={[surface, styles.button, isCompact && styles.compact, style]}
       {...touchableProps}
     >
-      {isBusy && <ActivityIndicator color={textColor} />}
-      {icon && !isBusy && <Icon name={icon} color={iconColor ?? textColor} />}
-      <AppText
-        variant={isCompact ? 'control' : 'row'}
-        color={textColor}
-        align="center"
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      {/* The hidden content keeps its width, so that a busy button does not move its neighbours. */}
+      <View style={[styles.content, isBusy && styles.hiddenContent]}>
+        {icon && !isVeryNarrow && <Icon name={icon} color={iconColor ?? textColor} />}
+        <AppText
+          variant={isCompact ? 'control' : 'row'}
+          color={textColor}
+          align="center"
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+      {isBusy && <ActivityIndicator color={textColor} style={StyleSheet.absoluteFill} />}
     </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
   button: {
-    alignItems: 'center',
     borderRadius: radii.button,
-    flexDirection: 'row',
-    gap: spacing.sm,
     justifyContent: 'center',
     minHeight: sizes.button,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
   compact: { minHeight: sizes.touchTarget },
+  content: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    justifyContent: 'center',
+  },
+  hiddenContent: { opacity: 0 },
   label: { flexShrink: 1 },
 });
 

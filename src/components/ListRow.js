@@ -6,9 +6,9 @@ import IconTile from './IconTile';
 import Touchable from './Touchable';
 
 /**
- * A row of a ListPanel: an `icon` tile or a `leading` element, a title with an optional subtitle,
- * and a `trailing` element. `numberOfLines` truncates both texts. With `onPress` it is a button,
- * and other props go to Touchable.
+ * A row of a ListPanel: an `icon` tile or a `leading` element, `children` or a title with an optional
+ * subtitle, and a `trailing` element. `numberOfLines` truncates both texts. With `onPress` it is a
+ * button, and other props go to Touchable.
  */
 const ListRow = ({
   title,
@@ -21,15 +21,18 @@ const ListRow = ({
   trailing,
   onPress,
   hasChevron = Boolean(onPress),
+  children,
   ...touchableProps
 }) => {
   const content = (
     <>
       {icon ? <IconTile icon={icon} color={iconColor} /> : leading}
       <View style={styles.texts}>
-        <AppText variant="row" color={titleColor} numberOfLines={numberOfLines}>
-          {title}
-        </AppText>
+        {children ?? (
+          <AppText variant="row" color={titleColor} numberOfLines={numberOfLines}>
+            {title}
+          </AppText>
+        )}
         {Boolean(subtitle) && (
           <AppText variant="caption" color={colors.textSecondary} numberOfLines={numberOfLines}>
             {subtitle}

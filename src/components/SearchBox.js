@@ -1,6 +1,7 @@
 import throttle from 'lodash.throttle';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsVeryNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { colors, spacing, surfaces } from '../theme/theme';
 import AppTextInput from './AppTextInput';
 import Icon from './Icon';
@@ -13,6 +14,7 @@ const SEARCH_INTERVAL_MS = 120;
  * `onSearch` at most once per SEARCH_INTERVAL_MS. Change its `key` to clear it.
  */
 const SearchBox = ({ label, onFocus, onSearch }) => {
+  const isVeryNarrow = useIsVeryNarrowWindow();
   const [text, setText] = useState('');
   const searchThrottled = useMemo(() => throttle(onSearch, SEARCH_INTERVAL_MS), [onSearch]);
   useEffect(() => searchThrottled.cancel, [searchThrottled]);
@@ -28,7 +30,7 @@ const SearchBox = ({ label, onFocus, onSearch }) => {
       <AppTextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isVeryNarrow ? 'Search' : label}
         value={text}
         onChangeText={changeText}
         onFocus={onFocus}

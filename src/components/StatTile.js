@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsVeryNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { colors, spacing, surfaces } from '../theme/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -15,10 +16,11 @@ const StatTile = ({ label, value, valueColor, onPress }) => {
   const Container = onPress ? Touchable : View;
   // A longer label wraps. Without this limit it would push its tile to a new line of the TileRow.
   const maxWidth = useHalfRowContentWidth();
+  const isVeryNarrow = useIsVeryNarrowWindow();
 
   return (
     <Container accessible aria-label={`${label}, ${value}`} onPress={onPress} style={styles.tile}>
-      <AppText variant="caption" color={colors.textSecondary} style={{ maxWidth }}>
+      <AppText variant="caption" color={colors.textSecondary} style={!isVeryNarrow && { maxWidth }}>
         {label}
       </AppText>
       <AppText variant="value" color={valueColor}>

@@ -4,10 +4,12 @@ import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import { useIsMotionReduced } from '../components/MotionContext';
 import Touchable from '../components/Touchable';
+import { useIsVeryNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { colors, radii, spacing } from '../theme/theme';
 
 const TabBarButton = ({ label, icon, isSelected, onPress }) => {
   const isMotionReduced = useIsMotionReduced();
+  const isVeryNarrow = useIsVeryNarrowWindow();
   const toValue = isSelected ? 1 : 0;
   const [progress] = useState(() => new Animated.Value(toValue));
 
@@ -33,7 +35,7 @@ const TabBarButton = ({ label, icon, isSelected, onPress }) => {
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={styles.button}
+      style={[styles.button, !isVeryNarrow && styles.equalWidthButton]}
     >
       <Animated.View style={{ transform: [{ translateY }] }}>
         <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
@@ -47,7 +49,8 @@ const TabBarButton = ({ label, icon, isSelected, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', flex: 1, gap: spacing.xxs, paddingTop: 6 },
+  button: { alignItems: 'center', flexGrow: 1, gap: spacing.xxs, paddingTop: 6 },
+  equalWidthButton: { flexBasis: 0 },
   indicator: { backgroundColor: colors.accent, borderRadius: radii.pill, height: 3, width: 18 },
 });
 

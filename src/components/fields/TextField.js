@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { colors } from '../../theme/theme';
 import AppText from '../AppText';
 import AppTextInput from '../AppTextInput';
@@ -40,10 +40,15 @@ const TextField = ({
     },
   }));
 
+  // An effect, because autoFocus can emit its event before frameRef is attached.
+  useEffect(() => {
+    if (isFocused) {
+      frameRef.current.keepInView();
+    }
+  }, [isFocused]);
+
   function startEditing() {
     setIsFocused(true);
-    // autoFocus can fire before the ref is attached.
-    frameRef.current?.keepInView();
     onFocus?.();
   }
 

@@ -1,9 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import AppText from '../../../components/AppText';
 import ListRow from '../../../components/ListRow';
-import { colors } from '../../../theme/theme';
+import RowSummary from '../../../components/RowSummary';
 import { joinLabelParts } from '../../../utils/text';
 import { selectCurrencySymbol } from '../../settings/settingsSlice';
 import { describeEntry } from '../activityText';
@@ -22,30 +20,19 @@ const ActivityRow = ({ event, card, timestampText, onOpenCard }) => {
     <ListRow
       icon={icon}
       iconColor={iconColor ?? color}
-      title={card.playerName}
-      subtitle={description}
-      numberOfLines={1}
-      trailing={
-        <View style={styles.trailing}>
-          {amountText && (
-            <AppText variant="rowAmount" color={amountColor}>
-              {amountText}
-            </AppText>
-          )}
-          <AppText variant="caption" color={colors.textSecondary}>
-            {timestampText}
-          </AppText>
-        </View>
-      }
       hasChevron={false}
       aria-label={joinLabelParts(labelParts)}
       onPress={() => onOpenCard(card.id)}
-    />
+    >
+      <RowSummary
+        title={card.playerName}
+        amount={amountText}
+        amountColor={amountColor}
+        subtitle={description}
+        caption={timestampText}
+      />
+    </ListRow>
   );
 };
-
-const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end' },
-});
 
 export default memo(ActivityRow);

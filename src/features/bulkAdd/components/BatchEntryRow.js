@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import Chip from '../../../components/Chip';
 import ListRow from '../../../components/ListRow';
-import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow, useIsVeryNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { formatAmount } from '../../../utils/money';
 import { joinParts } from '../../../utils/text';
 import { formatYearAndBrand } from '../../cards/cardText';
@@ -15,12 +15,13 @@ const BatchEntryRow = ({ cardId, isUndoDisabled, onUndo }) => {
   const currencySymbol = useSelector(selectCurrencySymbol);
   const hasLotShare = useSelector((state) => selectHasLotShare(state, cardId));
   const isNarrow = useIsNarrowWindow();
+  const isVeryNarrow = useIsVeryNarrowWindow();
   const priceText =
     formatAmount(card.purchasePrice, currencySymbol) + (hasLotShare ? ' share' : '');
 
   return (
     <ListRow
-      leading={<CardThumbnail card={card} width={34} />}
+      leading={!isVeryNarrow && <CardThumbnail card={card} width={34} />}
       title={card.playerName}
       // The price comes first, so that truncation never reaches it.
       subtitle={joinParts([priceText, formatYearAndBrand(card)])}

@@ -4,7 +4,7 @@ import Sheet from '../../../components/Sheet';
 import { useToast } from '../../../components/ToastContext';
 import { useActionAfterClose } from '../../../hooks/useActionAfterClose';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow, useIsVeryNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useCommit } from '../../../store/useCommit';
 import { formatAmount } from '../../../utils/money';
 import { finishLot } from '../bulkBatchSlice';
@@ -24,8 +24,9 @@ const LotButton = ({ lot, currencySymbol }) => {
   const { commitAction } = useCommit();
   const { showSuccess } = useToast();
   const isNarrow = useIsNarrowWindow();
+  const isVeryNarrow = useIsVeryNarrowWindow();
   const label = lot ? `Lot ${formatAmount(lot.price, currencySymbol)}` : SHORT_LABEL;
-  const isShortened = label.length > MAX_LABEL_LENGTH;
+  const isShortened = isVeryNarrow || label.length > MAX_LABEL_LENGTH;
   const unassignedWarning = lot && getUnassignedWarning(lot, currencySymbol);
 
   async function commitFinish() {

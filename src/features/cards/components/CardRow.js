@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
+import RowSummary from '../../../components/RowSummary';
 import Touchable from '../../../components/Touchable';
 import { colors, getProfitColor, spacing, surfaces } from '../../../theme/theme';
 import { formatAmount, formatProfit } from '../../../utils/money';
@@ -44,27 +45,13 @@ const CardRow = ({ card, currencySymbol, footnote, onOpen }) => {
     >
       <CardThumbnail card={card} width={52} />
       <View style={styles.texts}>
-        <View style={styles.line}>
-          <AppText variant="row" numberOfLines={1} style={styles.leftText}>
-            {card.playerName}
-          </AppText>
-          <AppText variant="rowAmount" color={figure.color}>
-            {figure.text}
-          </AppText>
-        </View>
-        <View style={styles.line}>
-          <AppText
-            variant="caption"
-            color={colors.textSecondary}
-            numberOfLines={1}
-            style={styles.leftText}
-          >
-            {subtitle}
-          </AppText>
-          <AppText variant="caption" color={colors.textSecondary}>
-            {figure.caption}
-          </AppText>
-        </View>
+        <RowSummary
+          title={card.playerName}
+          amount={figure.text}
+          amountColor={figure.color}
+          subtitle={subtitle}
+          caption={figure.caption}
+        />
         <View style={styles.badges}>
           <StatusBadge status={card.status} />
           {card.gradeLabel !== '' && <Badge label={card.gradeLabel} style={styles.gradeBadge} />}
@@ -90,8 +77,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.panel,
   },
   texts: { flex: 1 },
-  line: { flexDirection: 'row', gap: spacing.sm },
-  leftText: { flex: 1 },
   badges: { flexDirection: 'row', gap: 6, marginTop: 6 },
   gradeBadge: { flexShrink: 1 },
   footnote: { marginTop: 6 },

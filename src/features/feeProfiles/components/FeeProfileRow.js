@@ -2,7 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import IconTile from '../../../components/IconTile';
+import RowSummary from '../../../components/RowSummary';
 import Touchable from '../../../components/Touchable';
+import { useIsVeryNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { colors, spacing } from '../../../theme/theme';
 import { joinLabelParts } from '../../../utils/text';
 import { findProfileDefaults } from '../builtInProfiles';
@@ -10,6 +12,7 @@ import { formatExamplePayout } from '../examplePayout';
 import { formatFeeRate } from '../feeText';
 
 const FeeProfileRow = ({ profile, currencySymbol, onPress }) => {
+  const isVeryNarrow = useIsVeryNarrowWindow();
   const [initial] = profile.name;
   const tileColor = profile.archived ? colors.textSecondary : colors.accent;
   const rateText = formatFeeRate(profile, currencySymbol);
@@ -19,26 +22,21 @@ const FeeProfileRow = ({ profile, currencySymbol, onPress }) => {
 
   return (
     <Touchable aria-label={joinLabelParts(labelParts)} onPress={onPress} style={styles.row}>
-      <IconTile color={tileColor}>
-        <AppText variant="row" color={tileColor}>
-          {initial}
-        </AppText>
-      </IconTile>
+      {!isVeryNarrow && (
+        <IconTile color={tileColor}>
+          <AppText variant="row" color={tileColor}>
+            {initial}
+          </AppText>
+        </IconTile>
+      )}
       <View style={styles.texts}>
-        <View style={styles.line}>
-          <AppText variant="row" numberOfLines={1} style={styles.leadingText}>
-            {profile.name}
-          </AppText>
-          <AppText variant="rowAmount">{payout.amount}</AppText>
-        </View>
-        <View style={styles.line}>
-          <AppText variant="caption" color={colors.textSecondary} style={styles.leadingText}>
-            {rateText}
-          </AppText>
-          <AppText variant="caption" color={colors.textSecondary}>
-            {payout.caption}
-          </AppText>
-        </View>
+        <RowSummary
+          title={profile.name}
+          amount={payout.amount}
+          subtitle={rateText}
+          caption={payout.caption}
+          shouldWrapSubtitle
+        />
         {note && (
           <AppText variant="caption" color={colors.placeholder}>
             {note}
@@ -54,13 +52,11 @@ const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: spacing.xs,
+    gap: spacing.md,
     marginRight: -spacing.sm,
     paddingVertical: spacing.stack,
   },
-  texts: { flex: 1, gap: spacing.xxs, marginLeft: spacing.sm },
-  line: { flexDirection: 'row', gap: spacing.sm },
-  leadingText: { flex: 1 },
+  texts: { flex: 1, gap: spacing.xxs, marginRight: -spacing.sm },
 });
 
 export default FeeProfileRow;

@@ -14,31 +14,30 @@ const ProfitRow = ({ profit, roi, currencySymbol }) => {
 
   return (
     <View accessible aria-label={`${label}, ${profitText}, ${roiText}`} style={styles.row}>
-      <AppText variant="row">{label}</AppText>
-      <View style={styles.figures}>
-        {profit !== null && <Badge label={roiText} color={getProfitColor(roi)} />}
-        <AppText
-          variant={profitText.length > MAX_TITLE_LENGTH ? 'value' : 'title'}
-          color={profit === null ? colors.placeholder : getProfitColor(profit)}
-          style={styles.profit}
-        >
-          {profitText}
-        </AppText>
-      </View>
+      <AppText variant="row" style={styles.label}>
+        {label}
+      </AppText>
+      {profit !== null && <Badge label={roiText} color={getProfitColor(roi)} />}
+      <AppText
+        variant={profitText.length > MAX_TITLE_LENGTH ? 'value' : 'title'}
+        color={profit === null ? colors.placeholder : getProfitColor(profit)}
+        style={styles.profit}
+      >
+        {profitText}
+      </AppText>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
-  figures: {
+  row: {
     alignItems: 'center',
     columnGap: spacing.sm,
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
   },
+  label: { flexGrow: 1 },
   profit: { fontVariant: ['tabular-nums'], lineHeight: textStyles.title.lineHeight },
 });
 

@@ -40,7 +40,7 @@ const SaleFields = ({ control, previews, currencySymbol, shouldFocusPrice }) => 
         />
       </FieldRow>
       <AppText variant="caption" color={colors.textSecondary}>
-        Include any shipping the buyer paid you.
+        Sale price includes shipping the buyer paid.
       </AppText>
       <FieldRow minWidths={minWidths}>
         <FormField
