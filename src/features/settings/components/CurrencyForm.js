@@ -48,7 +48,7 @@ const CurrencyForm = ({ currencySymbol, onClose }) => {
     >
       <CurrencyGrid
         selectedSymbol={selectedSymbol}
-        onSelect={(symbol) => form.reset(createFormValues(symbol))}
+        onSelect={(symbol) => form.reset(createFormValues(symbol), { keepDefaultValues: true })}
       />
       <FormField
         component={TextField}

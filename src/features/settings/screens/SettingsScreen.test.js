@@ -101,6 +101,15 @@ describe('currency symbol', () => {
     expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
   });
 
+  test('asks before system back discards a selected symbol', async () => {
+    await renderCurrencySheet();
+    await pressElement(getRadio('Euro, €'));
+
+    await pressSystemBack();
+
+    expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
+  });
+
   test('opens with a stored common symbol checked', async () => {
     await renderCurrencySheet({ settings: { currencySymbol: '£' } });
 
