@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import { buildCardAddedAt } from '../../../test/activityBuilders';
 import { buildCard, buildSoldCard } from '../../../test/builders';
@@ -22,7 +23,9 @@ test('equals a stable sort of all events, for timestamps in any order', () => {
     id: fc.uuid(),
     at: fc.nat(40).map((second) => new Date(second * 1000).toISOString()),
   });
-  const cardArbitrary = fc.record({ events: fc.array(eventArbitrary, { minLength: 1 }) });
+  const cardArbitrary = fc
+    .record({ events: fc.array(eventArbitrary, { minLength: 1 }) })
+    .map(({ events }) => ({ events, updatedAt: maxBy(events, 'at').at }));
   const cardsArbitrary = fc.array(cardArbitrary, { maxLength: 30, size: 'max' });
 
   fc.assert(

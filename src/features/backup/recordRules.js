@@ -95,7 +95,7 @@ export const EVENT_RULES = {
   id: isNonBlank,
   cardId: isParentId,
   type: createEnumRule(Object.values(EventType)),
-  at: isTimestamp,
+  at: (value, event, card) => isTimestamp(value) && value <= card.updatedAt,
 };
 
 export const FEE_PROFILE_RULES = {

@@ -75,6 +75,7 @@ test.each([
   ['cards.0.events.0.cardId', 'another-card'],
   ['cards.0.events.0.type', 'Traded'],
   ['cards.0.events.0.at', 'yesterday'],
+  ['cards.0.events.0.at', '2030-01-01T00:00:00.000Z'],
   ['feeProfiles', [{ archived: true }]],
   ['feeProfiles.0.name', ''],
   ['feeProfiles.0.percent', '13%'],
