@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { useFocusedSelector } from '../../store/useFocusedSelector';
 import { selectCurrencySymbol } from '../settings/settingsSlice';
 import { getSearchKeys } from './cardSearch';
+import { Segment } from './cardSegments';
 import { selectCards, selectTotals } from './cardSelectors';
 import { sortCards } from './cardSorting';
 import { getSegmentResults } from './segmentResults';
@@ -21,6 +22,7 @@ export function useSegmentResults({ segment, query, sortOrder }) {
   );
 
   // Called when the search box gains focus, so that the first keystroke finds the keys memoized.
-  const prepareSearch = () => getSearchKeys(sortedCards);
+  const prepareSearch = () =>
+    getSearchKeys(segment === Segment.RecentActivity ? cards : sortedCards);
   return { ...results, prepareSearch };
 }
