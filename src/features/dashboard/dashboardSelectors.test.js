@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import times from 'lodash/times';
 import {
   buildCard,
   buildCardFields,
@@ -153,4 +154,31 @@ test('selects the four newest unsold cards for the thumbnails', () => {
   const { newestUnsoldCards } = selectDashboard({ committed: createDatabase({ cards }) }, TODAY);
 
   expect(newestUnsoldCards.map((card) => card.playerName)).toEqual(['E', 'D', 'C', 'B']);
+});
+
+describe('with 101 sold cards on two pages', () => {
+  const selectFigures = (database) => selectDashboard({ committed: database }, TODAY);
+  let cards;
+  let database;
+
+  beforeEach(() => {
+    cards = times(101, () => buildSoldCard());
+    database = createDatabase({ cards });
+  });
+
+  test('the totals include both pages', () => {
+    expect(selectFigures(database).totals.profit).toBe('2949.20');
+  });
+
+  test('the chart includes both pages', () => {
+    expect(selectFigures(database).monthlyProfits.at(-1).profit).toBe('2949.20');
+  });
+
+  test('a change to a memoized page changes the totals', () => {
+    selectFigures(database);
+
+    const nextDatabase = databaseReducer(database, revertSale(cards[0].id));
+
+    expect(selectFigures(nextDatabase).totals.profit).toBe('2920.00');
+  });
 });
