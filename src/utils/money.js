@@ -1,5 +1,5 @@
 import Decimal from 'decimal.js';
-import { formatInteger } from './text';
+import { formatInteger } from './formatText';
 
 export const ZERO_AMOUNT = '0.00';
 export const NO_VALUE = '—';

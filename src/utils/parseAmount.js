@@ -1,6 +1,6 @@
 import Decimal from 'decimal.js';
+import { formatInteger } from './formatText';
 import { roundAmount } from './money';
-import { formatInteger } from './text';
 
 export const MAX_AMOUNT = 1000000;
 

@@ -4,7 +4,7 @@ import { Dropdown } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { addOpacity, colors, sizes, spacing, surfaces, textStyles } from '../../theme/theme';
-import { joinLabelParts } from '../../utils/text';
+import { joinLabelParts } from '../../utils/formatText';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import FieldFrame, { getFieldPadding } from './FieldFrame';

@@ -1,6 +1,6 @@
 import { colors, getProfitColor } from '../../theme/theme';
+import { formatCount } from '../../utils/formatText';
 import { formatAmount, formatProfit } from '../../utils/money';
-import { formatCount } from '../../utils/text';
 import { EventType } from '../cards/cardModel';
 import { EVENT_APPEARANCE } from './eventAppearance';
 import { MAX_ENTRY_COUNT } from './recentActivity';

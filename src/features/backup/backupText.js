@@ -1,6 +1,6 @@
 import { NewerFormatError } from '../../store/formatVersion';
 import { formatDate } from '../../utils/dates';
-import { formatCount } from '../../utils/text';
+import { formatCount } from '../../utils/formatText';
 import {
   FreeSpaceError,
   InvalidBackupError,

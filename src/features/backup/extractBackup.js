@@ -2,8 +2,8 @@ import noop from 'lodash/noop';
 import sumBy from 'lodash/sumBy';
 import { InvalidBackupError, MissingManifestError, UnreadableZipError } from './backupErrors';
 import { MANIFEST_PATH } from './backupFormat';
+import { assertFreeSpace } from './freeSpace';
 import { RestoreStep } from './restoreSteps';
-import { assertFreeSpace } from './workingDirectory';
 
 // An absolute path, or a path with a ".." segment.
 const ESCAPING_PATH = /^[/\\]|(^|[/\\])\.\.([/\\]|$)/;

@@ -5,7 +5,8 @@ import { mapSequentially } from '../../utils/mapSequentially';
 import { createCardPages, getCardsOfPages } from '../cards/cardPages';
 import { getPhotoFilePaths, PHOTO_DIRECTORY } from '../photos/photoPaths';
 import { getPagePath, MANIFEST_PATH, PAGE_DIRECTORY } from './backupFormat';
-import { assertFreeSpace, runInWorkingDirectory } from './workingDirectory';
+import { assertFreeSpace } from './freeSpace';
+import { runInWorkingDirectory } from './workingDirectory';
 
 const ESTIMATED_CARD_BYTES = 1500;
 

@@ -1,5 +1,5 @@
+import { formatCount } from '../../utils/formatText';
 import { formatAmount, ZERO_AMOUNT } from '../../utils/money';
-import { formatCount } from '../../utils/text';
 import { summarizeLot } from './lotAllocation';
 
 /** Returns the warning for a lot price that its cards do not add up to, or null. */

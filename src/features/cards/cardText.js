@@ -1,5 +1,5 @@
 import { countDaysBetween } from '../../utils/dates';
-import { formatCount, joinParts } from '../../utils/text';
+import { formatCount, joinParts } from '../../utils/formatText';
 
 /** Returns "2019 Topps", or whichever part the card has. */
 export function formatYearAndBrand({ year, brand }) {

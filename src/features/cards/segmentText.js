@@ -1,5 +1,5 @@
+import { formatCount, formatInteger, joinParts } from '../../utils/formatText';
 import { convertToAmount, convertToCents, formatAmount, formatProfit } from '../../utils/money';
-import { formatCount, formatInteger, joinParts } from '../../utils/text';
 import { Segment } from './cardSegments';
 
 // The Dashboard's inventory figures include Listed cards, so this summary shows both.

@@ -1,4 +1,4 @@
-import { formatCount } from '../../utils/text';
+import { formatCount } from '../../utils/formatText';
 import { DateOrder } from './cells/dateCell';
 import { parseAmountCell } from './cells/numberCells';
 import { FeeSource } from './convertSale';

@@ -1,4 +1,4 @@
-import { formatInteger } from '../../utils/text';
+import { formatInteger } from '../../utils/formatText';
 
 /** @typedef {{ title: string, message: string }} Refusal Why a file is not read, and the remedy. */
 

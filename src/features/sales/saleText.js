@@ -1,5 +1,5 @@
+import { joinParts } from '../../utils/formatText';
 import { formatAmount, NO_VALUE, roundAmount } from '../../utils/money';
-import { joinParts } from '../../utils/text';
 import { formatFeeRate, truncatePlatformName } from '../feeProfiles/feeText';
 import { hasFeeRate } from './saleTerms';
 

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import ListRow from '../../../components/ListRow';
 import RowSummary from '../../../components/RowSummary';
-import { joinLabelParts } from '../../../utils/text';
+import { joinLabelParts } from '../../../utils/formatText';
 import { selectCurrencySymbol } from '../../settings/settingsSlice';
 import { describeEntry } from '../activityText';
 import { EVENT_APPEARANCE } from '../eventAppearance';

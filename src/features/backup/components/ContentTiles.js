@@ -1,6 +1,6 @@
 import StatTile from '../../../components/StatTile';
 import TileRow from '../../../components/TileRow';
-import { formatInteger } from '../../../utils/text';
+import { formatInteger } from '../../../utils/formatText';
 
 /** Shows the `counts` of countContents. */
 const ContentTiles = ({ counts }) => (

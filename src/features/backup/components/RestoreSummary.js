@@ -3,7 +3,7 @@ import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
 import SectionHeader from '../../../components/SectionHeader';
 import { colors } from '../../../theme/theme';
-import { formatCount, joinParts } from '../../../utils/text';
+import { formatCount, joinParts } from '../../../utils/formatText';
 import { getMissingPhotosMessage } from '../backupText';
 import ContentTiles from './ContentTiles';
 

@@ -3,7 +3,7 @@ import ListRow from '../../../components/ListRow';
 import ProgressBar from '../../../components/ProgressBar';
 import { useFocusedSelector } from '../../../store/useFocusedSelector';
 import { colors, spacing } from '../../../theme/theme';
-import { formatCount } from '../../../utils/text';
+import { formatCount } from '../../../utils/formatText';
 import { selectCards } from '../../cards/cardSelectors';
 import { useCsvExport } from '../useCsvExport';
 

@@ -1,7 +1,7 @@
 // Each parser returns { value } or { error }. `error` completes a sentence about the cell.
+import { formatInteger } from '../../../utils/formatText';
 import { convertToAmount } from '../../../utils/money';
 import { MAX_AMOUNT, parseAmount } from '../../../utils/parseAmount';
-import { formatInteger } from '../../../utils/text';
 import { MAX_CARD_COUNT } from '../refusals';
 
 const AMOUNT_ERRORS = {

@@ -7,7 +7,7 @@ import SectionHeader from '../../../components/SectionHeader';
 import TextButton from '../../../components/TextButton';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { colors } from '../../../theme/theme';
-import { formatCount, joinParts } from '../../../utils/text';
+import { formatCount, joinParts } from '../../../utils/formatText';
 
 const INLINE_ROW_COUNT = 4;
 // ListRow's numberOfLines would also truncate the cause.

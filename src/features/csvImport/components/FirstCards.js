@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import SectionHeader from '../../../components/SectionHeader';
 import { formatDate } from '../../../utils/dates';
-import { joinParts } from '../../../utils/text';
+import { joinParts } from '../../../utils/formatText';
 import { CONDITION_LABELS } from '../../cards/cardModel';
 import { getSportName } from '../../cards/cardText';
 import CardRow from '../../cards/components/CardRow';

@@ -1,5 +1,5 @@
 import Button from '../../../components/Button';
-import { formatCount } from '../../../utils/text';
+import { formatCount } from '../../../utils/formatText';
 
 /** The preview's main button. Its label and action are the next step that `plan` allows. */
 const ImportButton = ({ plan, isBusy, onAnswer, onChooseFile, onImport }) => {

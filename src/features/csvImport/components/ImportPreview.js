@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useSelector } from 'react-redux';
 import TaskProgress from '../../../components/TaskProgress';
 import TextButton from '../../../components/TextButton';
-import { formatCount } from '../../../utils/text';
+import { formatCount } from '../../../utils/formatText';
 import { selectCurrencySymbol } from '../../settings/settingsSlice';
 import { useImportCommit } from '../useImportCommit';
 import { useImportPlan } from '../useImportPlan';

@@ -2,8 +2,8 @@ import Notice from '../../../components/Notice';
 import StatTile from '../../../components/StatTile';
 import TileRow from '../../../components/TileRow';
 import { colors } from '../../../theme/theme';
+import { formatInteger } from '../../../utils/formatText';
 import { formatAmount, NO_VALUE } from '../../../utils/money';
-import { formatInteger } from '../../../utils/text';
 import { REFUSALS } from '../refusals';
 
 function getNoticeProps(plan, columns) {

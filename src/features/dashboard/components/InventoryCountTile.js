@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import { colors, sizes, spacing } from '../../../theme/theme';
-import { formatInteger } from '../../../utils/text';
+import { formatInteger } from '../../../utils/formatText';
 import CardThumbnail from '../../photos/components/CardThumbnail';
 import WideTile from './WideTile';
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import Touchable from '../../../components/Touchable';
 import { addOpacity, colors, getProfitColor, radii, spacing } from '../../../theme/theme';
 import { formatMonth } from '../../../utils/dates';
+import { formatCount, joinLabelParts } from '../../../utils/formatText';
 import { formatProfit } from '../../../utils/money';
-import { formatCount } from '../../../utils/text';
 import { PLOT_HEIGHT } from '../chartLayout';
 import MonthLabel from './MonthLabel';
 
@@ -26,7 +26,7 @@ const MonthColumn = ({ monthlyProfit, bar, currencySymbol, isSelected, onPress }
 
   return (
     <Touchable
-      aria-label={labelParts.join(', ')}
+      aria-label={joinLabelParts(labelParts)}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.column}

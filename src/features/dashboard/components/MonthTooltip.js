@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import { colors, getProfitColor, spacing, surfaces } from '../../../theme/theme';
+import { formatCount } from '../../../utils/formatText';
 import { formatProfit } from '../../../utils/money';
-import { formatCount } from '../../../utils/text';
 import { MONTH_COUNT } from '../monthlyProfits';
 
 /**

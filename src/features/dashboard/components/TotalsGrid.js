@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux';
 import StatTile from '../../../components/StatTile';
 import TileRow from '../../../components/TileRow';
 import { getProfitColor } from '../../../theme/theme';
+import { formatInteger } from '../../../utils/formatText';
 import { formatAmount, formatPercent, formatProfit } from '../../../utils/money';
-import { formatInteger } from '../../../utils/text';
 import { Segment } from '../../cards/cardSegments';
 import { selectCurrencySymbol } from '../../settings/settingsSlice';
 

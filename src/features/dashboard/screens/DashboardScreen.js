@@ -3,7 +3,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import { useToday } from '../../../hooks/useToday';
 import { openCardsTab } from '../../../navigation/openCardsTab';
 import { useFocusedSelector } from '../../../store/useFocusedSelector';
-import { formatCount, formatInteger, joinParts } from '../../../utils/text';
+import { formatCount, formatInteger, joinParts } from '../../../utils/formatText';
 import { Segment } from '../../cards/cardSegments';
 import InventoryCountTile from '../components/InventoryCountTile';
 import InventoryValueTile from '../components/InventoryValueTile';

@@ -6,7 +6,7 @@ import RowSummary from '../../../components/RowSummary';
 import Touchable from '../../../components/Touchable';
 import { useIsVeryNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { colors, spacing } from '../../../theme/theme';
-import { joinLabelParts } from '../../../utils/text';
+import { joinLabelParts } from '../../../utils/formatText';
 import { findProfileDefaults } from '../builtInProfiles';
 import { formatExamplePayout } from '../examplePayout';
 import { formatFeeRate } from '../feeText';

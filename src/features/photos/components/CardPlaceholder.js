@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import { addOpacity, sizes, sportColors } from '../../../theme/theme';
-import { getInitials } from '../../../utils/text';
+import { getInitials } from '../../../utils/formatText';
 import { SPORT_ICONS } from '../../cards/cardModel';
 
 const MIN_WIDTH_FOR_INITIALS = 44;

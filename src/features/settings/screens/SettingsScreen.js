@@ -9,7 +9,7 @@ import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import SectionHeader from '../../../components/SectionHeader';
 import { colors, spacing } from '../../../theme/theme';
-import { formatCount } from '../../../utils/text';
+import { formatCount } from '../../../utils/formatText';
 import { formatLastBackup } from '../../backup/backupText';
 import ExportCsvRow from '../../csvExport/components/ExportCsvRow';
 import { selectActiveFeeProfiles } from '../../feeProfiles/feeProfilesSlice';
