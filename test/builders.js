@@ -8,6 +8,15 @@ import {
 } from '../src/features/cards/cardOperations';
 import { BUILT_IN_PROFILES } from '../src/features/feeProfiles/builtInProfiles';
 
+export const CUSTOM_PROFILE = {
+  id: '5d1c7e90-4b26-4f83-a1d7-6e0b9c38f207',
+  name: 'Whatnot',
+  percent: '11',
+  fixed: '0.30',
+  builtIn: false,
+  archived: false,
+};
+
 export function buildCardFields(overrides) {
   return {
     playerName: 'J. Rivera',

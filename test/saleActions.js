@@ -6,15 +6,6 @@ import { getPicker } from './screenQueries';
 import { readStoredCards } from './storedData';
 import { fillFields, openCard, pressButton, pressTab } from './userActions';
 
-export const CUSTOM_PROFILE = {
-  id: '5d1c7e90-4b26-4f83-a1d7-6e0b9c38f207',
-  name: 'Whatnot',
-  percent: '11',
-  fixed: '0.30',
-  builtIn: false,
-  archived: false,
-};
-
 /** Launches the app on the stored `data`, by default one card that cost 10.00, and taps Sell. */
 export async function renderSellSheet(data) {
   const services = await renderApp({ cards: [buildCard()], ...data });

@@ -8,11 +8,9 @@ import {
 import { BUILT_IN_PROFILES } from '../../src/features/feeProfiles/builtInProfiles';
 import { applySampleSale, generateCards } from './generateCards';
 
-const SEED = 2027;
-
 /** Generates unsold cards whose history has every event type. */
 export function generateUnsoldCards() {
-  const cards = generateCards(6, SEED).filter((card) => card.sale === null);
+  const cards = generateCards(6).filter((card) => card.sale === null);
   const [unlistedCard, revertedCard] = cards;
   const [profile] = BUILT_IN_PROFILES;
   applyListing(unlistedCard, { eventMetadata: createEventMetadata() });
@@ -23,13 +21,13 @@ export function generateUnsoldCards() {
 }
 
 export function generateCardsWithOneSale() {
-  return generateCards(40, SEED).slice(-4);
+  return generateCards(40).slice(-4);
 }
 
 export function generateCardsWithNetLoss() {
-  return generateCards(40, SEED, { salePriceFactor: 0.62 });
+  return generateCards(40, { salePriceFactor: 0.62 });
 }
 
 export function generateCardsWithOldSales() {
-  return generateCards(20, SEED, { endDate: subDays(new Date(), 200) });
+  return generateCards(20, { endDate: subDays(new Date(), 200) });
 }

@@ -13,6 +13,7 @@ import { formatIsoDate } from '../../src/utils/dates';
 import { GRADES, INITIALS, SETS_BY_SPORT, SURNAMES } from './sampleCatalog';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+const RANDOM_SEED = 2027;
 const HISTORY_MS = 180 * DAY_MS;
 const MAX_HOLDING_MS = 45 * DAY_MS;
 
@@ -72,12 +73,8 @@ export function applySampleSale(card, { salePrice, profile, soldAt }) {
  * Generates `cardCount` cards bought in the six months before the Date `endDate`: 40% Sold and 20%
  * Listed. `salePriceFactor` multiplies every sale price.
  */
-export function generateCards(
-  cardCount,
-  seed = 2027,
-  { endDate = new Date(), salePriceFactor = 1 } = {},
-) {
-  const getRandom = createRandomGenerator(seed);
+export function generateCards(cardCount, { endDate = new Date(), salePriceFactor = 1 } = {}) {
+  const getRandom = createRandomGenerator(RANDOM_SEED);
 
   return times(cardCount, (index) => {
     const ageMs = (HISTORY_MS * (cardCount - index - 0.9)) / cardCount;

@@ -1,15 +1,13 @@
-import { del, get, keys, set, setMany } from 'idb-keyval';
+import { get, keys, setMany } from 'idb-keyval';
 import { openObjectStore } from './objectStore';
 
 const SLOW_WRITE_MS = 3000;
 
-/** Implements the AsyncStorage methods on IndexedDB. */
+/** Implements the AsyncStorage methods that the app calls, on IndexedDB. */
 export function openStorage(seed) {
   const objectStore = openObjectStore('storage', seed);
   return {
     getItem: async (key) => (await get(key, objectStore)) ?? null,
-    setItem: (key, value) => set(key, value, objectStore),
-    removeItem: (key) => del(key, objectStore),
     setMany: (entries) => setMany(Object.entries(entries), objectStore),
     getAllKeys: () => keys(objectStore),
   };

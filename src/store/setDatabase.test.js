@@ -1,5 +1,4 @@
-import times from 'lodash/times';
-import { buildCard } from '../../test/builders';
+import { buildCard, buildCards } from '../../test/builders';
 import { failWrites } from '../../test/fakeStorage';
 import { createSeededServices, readStoredCards } from '../../test/storedData';
 import { selectCards } from '../features/cards/cardSelectors';
@@ -10,7 +9,7 @@ let services;
 let store;
 
 beforeEach(async () => {
-  services = await createSeededServices({ cards: times(250, () => buildCard()) });
+  services = await createSeededServices({ cards: buildCards(250) });
   store = await openStore(services);
   services.storage.setMany.mockClear();
 });

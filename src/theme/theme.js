@@ -45,6 +45,7 @@ export const spacing = { xxs: 2, xs: 4, sm: 8, stack: 10, md: 12, panel: 14, gut
 
 export const radii = {
   thumbnail: 5,
+  photo: 8,
   input: 12,
   button: 14,
   panel: 16,

@@ -1,7 +1,6 @@
 import { unzipSync } from 'fflate';
-import times from 'lodash/times';
 import { createBackupFile, readJsonEntry, saveBackupFile } from '../../../test/backupFiles';
-import { buildCard } from '../../../test/builders';
+import { buildCard, buildCards } from '../../../test/builders';
 import { setClock } from '../../../test/clock';
 import { createSeededServices } from '../../../test/storedData';
 import { BUILT_IN_PROFILES } from '../feeProfiles/builtInProfiles';
@@ -20,7 +19,7 @@ test('names the file with the local date', async () => {
 
 test('writes a versioned manifest', async () => {
   const file = await createBackupFile({
-    cards: times(101, () => buildCard()),
+    cards: buildCards(101),
     settings: { currencySymbol: '€', analyticsEnabled: true },
   });
 

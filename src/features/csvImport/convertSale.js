@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize';
 import { ZERO_AMOUNT } from '../../utils/money';
 import { Status } from '../cards/cardModel';
-import { getPlatformTerms } from '../sales/saleTerms';
+import { createSaleTerms, getPlatformTerms } from '../sales/saleTerms';
 import { CellError } from './cells/CellError';
 import { getKeyword } from './cells/keywords';
 
@@ -70,11 +70,8 @@ export function createSaleConverter(parseCell, feeProfiles) {
     const platformTerms = getTermsOfPlatform(cells.platform);
     const feeSource = getFeeSource(fee, platformTerms);
     const shippingCost = parseCell(cells, 'shipping') ?? ZERO_AMOUNT;
-    const terms = { ...platformTerms, salePrice, shippingCost, saleDate };
-    if (feeSource !== FeeSource.Profile) {
-      const feeAmount = fee ?? ZERO_AMOUNT;
-      Object.assign(terms, { feePercentAtSale: null, feeFixedAtSale: null, feeAmount });
-    }
+    const typedFee = feeSource === FeeSource.Profile ? '' : (fee ?? ZERO_AMOUNT);
+    const terms = createSaleTerms({ salePrice, shippingCost, saleDate, typedFee }, platformTerms);
     return { status, terms, feeSource };
   };
 }

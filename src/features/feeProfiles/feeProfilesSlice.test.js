@@ -1,16 +1,6 @@
+import { CUSTOM_PROFILE } from '../../../test/builders';
 import { BUILT_IN_PROFILES } from './builtInProfiles';
-import {
-  addFeeProfile,
-  deleteFeeProfile,
-  feeProfilesReducer,
-  updateFeeProfile,
-} from './feeProfilesSlice';
-
-const { payload: CUSTOM_PROFILE } = addFeeProfile({
-  name: 'Whatnot',
-  percent: '11',
-  fixed: '0.30',
-});
+import { deleteFeeProfile, feeProfilesReducer, updateFeeProfile } from './feeProfilesSlice';
 
 test('throws on deleting a built-in profile', () => {
   const action = deleteFeeProfile(BUILT_IN_PROFILES[0].id);

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import times from 'lodash/times';
 import { buildCardAddedAt } from '../../../../test/activityBuilders';
-import { buildCard, buildSaleTerms, buildSoldCard } from '../../../../test/builders';
+import { buildCard, buildCards, buildSaleTerms, buildSoldCard } from '../../../../test/builders';
 import { advanceClock, setClock } from '../../../../test/clock';
 import { renderApp } from '../../../../test/renderApp';
 import { changeAppState, pressButton, pressTab, typeText } from '../../../../test/userActions';
@@ -43,7 +42,7 @@ test('shows one heading per day', async () => {
 });
 
 test('says when it shows only the last 50 events', async () => {
-  await openRecentActivity(times(51, () => buildCard()));
+  await openRecentActivity(buildCards(51));
 
   expect(screen.getByText('Last 50 events')).toBeVisible();
 });
@@ -82,7 +81,7 @@ test('shows the events of a card that was opened from a row and changed', async 
 test('search finds events that are older than the last 50', async () => {
   await openRecentActivity([
     buildCardAddedAt('2026-12-06T09:00', { playerName: 'L. Dončić' }),
-    ...times(50, () => buildCard()),
+    ...buildCards(50),
   ]);
 
   await typeText('Search player or brand', 'doncic');

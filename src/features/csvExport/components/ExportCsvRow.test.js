@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import times from 'lodash/times';
-import { buildCard } from '../../../../test/builders';
+import { buildCard, buildCards } from '../../../../test/builders';
 import { advanceClock, delayCalls, setClock } from '../../../../test/clock';
 import { exportCsvFile, startCsvExport } from '../../../../test/csvExportActions';
 import { renderApp } from '../../../../test/renderApp';
@@ -17,7 +16,7 @@ const HEADER_ONLY_NOTICE = 'The file has only the column names.';
 
 /** Starts an export of four chunks and advances to the write of the second. */
 async function startLargeExport() {
-  const { fileSharing } = await renderApp({ cards: times(800, () => buildCard()) });
+  const { fileSharing } = await renderApp({ cards: buildCards(800) });
   const writtenChunks = [];
   fileSharing.shareTextFile.mockImplementation(async ({ textChunks }) => {
     for (const textChunk of textChunks) {

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
-import times from 'lodash/times';
 import { confirmDeleteAllData } from '../../../../test/backupActions';
 import { readDeviceContents } from '../../../../test/backupFiles';
-import { buildCard, buildSoldCard } from '../../../../test/builders';
+import { buildCards, buildSoldCard } from '../../../../test/builders';
 import { advanceClock, delayCalls } from '../../../../test/clock';
 import { failWrites } from '../../../../test/fakeStorage';
 import { relaunchApp, renderApp } from '../../../../test/renderApp';
@@ -27,7 +26,7 @@ let services;
 
 beforeEach(async () => {
   services = await renderApp({
-    cards: [...times(100, () => buildCard()), buildSoldCard({ photoPath: 'photos/rivera.jpg' })],
+    cards: [...buildCards(100), buildSoldCard({ photoPath: 'photos/rivera.jpg' })],
     feeProfiles: BUILT_IN_PROFILES.map((profile) => ({ ...profile, percent: '20' })),
     settings: { currencySymbol: '€', analyticsEnabled: true },
   });

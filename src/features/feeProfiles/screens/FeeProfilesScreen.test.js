@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildSoldCard } from '../../../../test/builders';
+import { buildSoldCard, CUSTOM_PROFILE } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
-import { CUSTOM_PROFILE, openFeeProfiles, saveFeeProfile } from '../../../../test/saleActions';
+import { openFeeProfiles, saveFeeProfile } from '../../../../test/saleActions';
 import { readStoredState } from '../../../../test/storedData';
 import {
   fillFields,

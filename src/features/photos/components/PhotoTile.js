@@ -1,7 +1,7 @@
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
-import { addOpacity, colors, sizes } from '../../../theme/theme';
+import { addOpacity, colors, radii, sizes } from '../../../theme/theme';
 
 /** A form's photo preview, or a dashed slot when `uri` is null. */
 const PhotoTile = ({ uri, width, label, isBusy, onPress }) => (
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
     backgroundColor: colors.input,
-    borderRadius: 8,
+    borderRadius: radii.photo,
     justifyContent: 'center',
     overflow: 'hidden',
   },

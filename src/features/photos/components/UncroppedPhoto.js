@@ -1,7 +1,7 @@
 import noop from 'lodash/noop';
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
-import { sizes } from '../../../theme/theme';
+import { radii, sizes } from '../../../theme/theme';
 
 /** The whole photo with rounded corners, as large as `maxWidth` and `maxHeight` allow. */
 const UncroppedPhoto = ({ uri, maxWidth, maxHeight }) => {
@@ -23,7 +23,7 @@ const UncroppedPhoto = ({ uri, maxWidth, maxHeight }) => {
 };
 
 const styles = StyleSheet.create({
-  photo: { borderRadius: 8 },
+  photo: { borderRadius: radii.photo },
 });
 
 export default UncroppedPhoto;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildSoldCard } from '../../../../test/builders';
+import { buildSoldCard, CUSTOM_PROFILE } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
-import { CUSTOM_PROFILE, readStoredSale } from '../../../../test/saleActions';
+import { readStoredSale } from '../../../../test/saleActions';
 import { fillFields, openCard, pressButton, selectOption } from '../../../../test/userActions';
 import { BUILT_IN_PROFILES } from '../../feeProfiles/builtInProfiles';
 

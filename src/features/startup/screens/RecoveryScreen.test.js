@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import times from 'lodash/times';
 import { confirmDeleteAllData, pickBackupFile } from '../../../../test/backupActions';
 import { createBackupFile, readDeviceContents } from '../../../../test/backupFiles';
-import { buildCard } from '../../../../test/builders';
+import { buildCard, buildCards } from '../../../../test/builders';
 import { failWrites } from '../../../../test/fakeStorage';
 import { launchApp } from '../../../../test/renderApp';
 import { createSeededServices } from '../../../../test/storedData';
@@ -15,7 +14,7 @@ let services;
 
 async function launchWithRoot(rootJson) {
   services = await createSeededServices({
-    cards: [...times(100, () => buildCard()), buildCard({ photoPath: 'photos/rivera.jpg' })],
+    cards: [...buildCards(100), buildCard({ photoPath: 'photos/rivera.jpg' })],
   });
   services.storage.values.set('persist:root', rootJson);
   await launchApp(services);
