@@ -29,7 +29,7 @@ async function backUpPhotographedCard(page) {
 const getImageWidths = (page) =>
   page.locator('img').evaluateAll((images) => images.map((image) => image.naturalWidth));
 
-test('a backup brings a card and its photo back after Delete all data', async ({ page }) => {
+test('a backup restores a card and its photo after Delete all data', async ({ page }) => {
   const file = await backUpPhotographedCard(page);
   await expect(getText(page, 'Backup saved')).toBeVisible();
   await pressButton(page, 'Back');

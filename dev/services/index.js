@@ -34,7 +34,7 @@ export async function createBrowserServices({ seed, camera, storage, insets }) {
     documentPicker: createDocumentPicker(cache),
     fileSharing,
     analytics: createAnalytics(null),
-    // A browser has no Settings app, so opening it stands for granting camera access there.
+    // A browser has no Settings app, so opening it simulates granting camera access there.
     systemSettings: { open: async () => photoPicker.grantCameraAccess() },
     DatePicker,
     SafeAreaProvider: createSafeAreaProvider(insets),

@@ -38,7 +38,7 @@ const Button = ({
       style={[surface, styles.button, isCompact && styles.compact, style]}
       {...touchableProps}
     >
-      {/* The hidden content keeps its width, so that a busy button does not move its neighbours. */}
+      {/* The hidden content keeps its width, so that a busy button does not move adjacent buttons. */}
       <View style={[styles.content, isBusy && styles.hiddenContent]}>
         {icon && !isVeryNarrow && <Icon name={icon} color={iconColor ?? textColor} />}
         <AppText

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 
 /**
  * While `isEnabled`, calls `onBlocked` instead of leaving the screen by button, swipe or Android
- * back. Returns `allowLeaving()`, which disables the guard for good.
+ * back. Returns `allowLeaving()`, which disables the guard permanently.
  */
 export function useLeaveGuard(isEnabled, onBlocked) {
   const navigation = useNavigation();

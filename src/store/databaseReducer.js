@@ -35,7 +35,7 @@ export function databaseReducer(state, action) {
   return { ...nextState, cardPages };
 }
 
-/** Returns the database of a fresh install, with `cards` and any other `slices` put in. */
+/** Returns the initial database, with `cards` and any other `slices` overriding the defaults. */
 export function createDatabase({ cards = [], ...slices } = {}) {
   return {
     ...slicesReducer(undefined, { type: 'database/initialize' }),

@@ -24,7 +24,7 @@ export function findRecentActivity(cards, maxCount = MAX_ENTRY_COUNT) {
   let cutoffTimestamp = '';
   for (let cardIndex = cards.length - 1; cardIndex >= 0; cardIndex--) {
     const card = cards[cardIndex];
-    // No event is later than `updatedAt`, so most cards need no look at their events.
+    // No event is later than `updatedAt`, so most cards are skipped without reading `events`.
     if (card.updatedAt <= cutoffTimestamp) {
       continue;
     }

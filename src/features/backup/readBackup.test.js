@@ -3,7 +3,7 @@ import { buildCard } from '../../../test/builders';
 import { createFakeServices } from '../../../test/fakeServices';
 import { readStoredCards } from '../../../test/storedData';
 
-// Stands for a later release whose format version 2 renamed `player` to `playerName`.
+// Simulates a later release whose format version 2 renamed `player` to `playerName`.
 jest.mock('../../store/formatVersion', () => ({
   ...jest.requireActual('../../store/formatVersion'),
   FORMAT_VERSION: 2,

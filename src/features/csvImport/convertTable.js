@@ -23,7 +23,7 @@ const READING_FRACTION = 0.2;
 
 /**
  * Converts every row of `table`. This is the slow step of an import, so it takes no answer except
- * `decimalSeparator` and `dateOrder`, which apply where the file does not settle them.
+ * `decimalSeparator` and `dateOrder`, which apply where the file does not determine them.
  *
  * @returns {Promise<Conversion>}
  */

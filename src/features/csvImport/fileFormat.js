@@ -30,11 +30,11 @@ function classifyAmount(text) {
 }
 
 function classifyDate(text) {
-  const readings = parseDateCandidates(text);
-  if (readings === null) {
+  const candidates = parseDateCandidates(text);
+  if (candidates === null) {
     return { text };
   }
-  const { monthFirst, dayFirst } = readings;
+  const { monthFirst, dayFirst } = candidates;
   return monthFirst && dayFirst
     ? { text, isAmbiguous: monthFirst !== dayFirst }
     : { text, impliedValue: monthFirst ? DateOrder.MonthFirst : DateOrder.DayFirst };
@@ -54,8 +54,8 @@ async function findAmbiguity(texts, classifyText, signal) {
     return null;
   }
   const [first, ...others] = results.filter((result) => result.impliedValue);
-  const isSettled = first && others.every((other) => other.impliedValue === first.impliedValue);
-  return isSettled ? { example, value: first.impliedValue, evidence: first.text } : { example };
+  const isResolved = first && others.every((other) => other.impliedValue === first.impliedValue);
+  return isResolved ? { example, value: first.impliedValue, evidence: first.text } : { example };
 }
 
 /** @returns {Promise<{ decimalSeparator: Ambiguity | null, dateOrder: Ambiguity | null }>} */

@@ -40,14 +40,14 @@ function getColumnKeyword({ headers, rows }, columnIndex) {
  * @returns {Columns}
  */
 export function matchColumns(table) {
-  const freeKeywords = table.headers.map((header, index) => getColumnKeyword(table, index));
+  const unmatchedKeywords = table.headers.map((header, index) => getColumnKeyword(table, index));
   return mapValues(KEYWORDS_BY_FIELD, (keywords) => {
-    const keyword = keywords.find((candidate) => freeKeywords.includes(candidate));
+    const keyword = keywords.find((candidate) => unmatchedKeywords.includes(candidate));
     if (keyword === undefined) {
       return null;
     }
-    const columnIndex = freeKeywords.indexOf(keyword);
-    freeKeywords[columnIndex] = null;
+    const columnIndex = unmatchedKeywords.indexOf(keyword);
+    unmatchedKeywords[columnIndex] = null;
     return columnIndex;
   });
 }

@@ -46,7 +46,7 @@ test('has no total cost until the decimal separator is chosen', async () => {
   expect((await planCsv(createColumnFile('Cost', ['1.250']))).totalCost).toBeNull();
 });
 
-test('a sale date settles the order of the purchase dates', async () => {
+test('a sale date determines the order of the purchase dates', async () => {
   const { cards } = await importCsv([
     'Player,Date Bought,Sold For,Date Sold',
     'A,3/4/26,5,25/4/26',

@@ -7,7 +7,7 @@ const COUNT = /^\d{1,4}( cards?)?$/i;
 // Formulas copied down a sheet leave "$0.00" in its unused rows.
 const BLANK_OR_ZERO = /^[0.,\s$€£-]*$/;
 
-// A total row has sums and may have a date, so only these fields tell it from a card.
+// A total row has sums and may have a date, so only these fields distinguish it from a card.
 const DESCRIPTIVE_FIELDS = [
   'playerName',
   'description',

@@ -8,7 +8,7 @@ import {
 import { Platform } from 'react-native';
 import { PHOTO_DIRECTORY } from '../../features/photos/photoPaths';
 import { deleteMatchingEntries } from './deleteMatchingEntries';
-import { getAbsolutePath } from './photoFiles';
+import { getAbsoluteDocumentPath } from './photoFiles';
 
 const BUNDLE_ID = 'com.flipsleeve.app';
 const EXCLUDED_FROM_ICLOUD = { NSURLIsExcludedFromBackupKey: true };
@@ -22,7 +22,7 @@ const isTemporaryEntry = ({ name }) => TEMPORARY_NAME.test(name) || name === PIC
 
 export const deviceStorage = {
   async prepareDirectories() {
-    await mkdir(getAbsolutePath(PHOTO_DIRECTORY), EXCLUDED_FROM_ICLOUD);
+    await mkdir(getAbsoluteDocumentPath(PHOTO_DIRECTORY), EXCLUDED_FROM_ICLOUD);
     if (Platform.OS === 'ios') {
       // AsyncStorage keeps its database under this directory.
       await mkdir(`${LibraryDirectoryPath}/Application Support/${BUNDLE_ID}`, EXCLUDED_FROM_ICLOUD);

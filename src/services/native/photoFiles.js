@@ -18,7 +18,7 @@ const CACHE_OUTPUT_PATH = null;
 const SHOULD_KEEP_METADATA = false;
 
 // The iOS documents path changes with each app update, so it is never stored.
-export const getAbsolutePath = (path) => `${DocumentDirectoryPath}/${path}`;
+export const getAbsoluteDocumentPath = (path) => `${DocumentDirectoryPath}/${path}`;
 
 export const photoFiles = {
   async writeResizedJpeg(sourceUri, path, maxEdge) {
@@ -33,30 +33,30 @@ export const photoFiles = {
       SHOULD_KEEP_METADATA,
       { mode: 'contain', onlyScaleDown: true },
     );
-    await moveFile(resizedImage.path, getAbsolutePath(path));
+    await moveFile(resizedImage.path, getAbsoluteDocumentPath(path));
   },
 
-  getUri: (path) => `file://${getAbsolutePath(path)}`,
+  getUri: (path) => `file://${getAbsoluteDocumentPath(path)}`,
 
-  hasFile: (path) => exists(getAbsolutePath(path)),
+  hasFile: (path) => exists(getAbsoluteDocumentPath(path)),
 
   async deleteFile(path) {
     // unlink rejects on a missing file, with a different error code on each platform.
-    if (await exists(getAbsolutePath(path))) {
-      await unlink(getAbsolutePath(path));
+    if (await exists(getAbsoluteDocumentPath(path))) {
+      await unlink(getAbsoluteDocumentPath(path));
     }
   },
 
   async listFiles() {
-    const fileNames = await readdir(getAbsolutePath(PHOTO_DIRECTORY));
+    const fileNames = await readdir(getAbsoluteDocumentPath(PHOTO_DIRECTORY));
     return fileNames.map((fileName) => `${PHOTO_DIRECTORY}/${fileName}`);
   },
 
-  getTotalBytes: async () => sumBy(await readDir(getAbsolutePath(PHOTO_DIRECTORY)), 'size'),
+  getTotalBytes: async () => sumBy(await readDir(getAbsoluteDocumentPath(PHOTO_DIRECTORY)), 'size'),
 
   copyToCache: (path, cachePath) =>
-    copyFile(getAbsolutePath(path), getAbsoluteCachePath(cachePath)),
+    copyFile(getAbsoluteDocumentPath(path), getAbsoluteCachePath(cachePath)),
 
   moveFromCache: (cachePath, path) =>
-    moveFile(getAbsoluteCachePath(cachePath), getAbsolutePath(path)),
+    moveFile(getAbsoluteCachePath(cachePath), getAbsoluteDocumentPath(path)),
 };

@@ -147,7 +147,7 @@ test('stops a slow check when the user goes back', async () => {
   expect(services.cacheFiles.files.size).toBe(0);
 });
 
-test('shows progress and no way back during a slow write', async () => {
+test('shows progress and no Back button during a slow write', async () => {
   await openRestore();
   delayCalls(services.storage.setMany, 5000);
 

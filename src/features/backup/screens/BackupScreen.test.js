@@ -37,13 +37,19 @@ test('records no backup when the picker is closed without saving', async () => {
   expect(screen.getByLabelText('Last backup, None yet')).toBeVisible();
 });
 
-test('reports a failed save and records no backup', async () => {
-  services.documentPicker.saveFile.mockRejectedValue(new Error('Injected save error'));
+describe('a failed save', () => {
+  beforeEach(async () => {
+    services.documentPicker.saveFile.mockRejectedValue(new Error('Injected save error'));
+    await pressButton('Back Up Now');
+  });
 
-  await pressButton('Back Up Now');
+  test('is reported', () => {
+    expect(screen.getByText(/^The backup wasn't saved/)).toBeVisible();
+  });
 
-  expect(screen.getByText(/^The backup wasn't saved/)).toBeVisible();
-  expect(screen.getByLabelText('Last backup, None yet')).toBeVisible();
+  test('records no backup', () => {
+    expect(screen.getByLabelText('Last backup, None yet')).toBeVisible();
+  });
 });
 
 test('says how much space to free', async () => {

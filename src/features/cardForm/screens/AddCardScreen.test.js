@@ -63,15 +63,21 @@ test('Save opens Card Detail', async () => {
   expect(screen.getByRole('heading', { name: 'J. Rivera' })).toBeVisible();
 });
 
-test('the form is blank and has no errors after a save', async () => {
-  await fillCardForm();
+describe('after a save', () => {
+  beforeEach(async () => {
+    await fillCardForm();
+    await pressButton('Save');
+    await pressButton('Back');
+  });
 
-  await pressButton('Save');
-  await pressButton('Back');
+  test('the form is blank', () => {
+    expect(getField('Player')).toHaveDisplayValue('');
+    expect(screen.getAllByText('Choose')).toHaveLength(2);
+  });
 
-  expect(getField('Player')).toHaveDisplayValue('');
-  expect(screen.getAllByText('Choose')).toHaveLength(2);
-  expect(screen.queryByRole('alert')).toBeNull();
+  test('the form has no errors', () => {
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
 });
 
 test.each(['Grade', 'Sport name'])('hides %s until it applies', (label) => {

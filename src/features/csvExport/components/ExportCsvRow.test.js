@@ -44,10 +44,15 @@ test('shares a CSV file that is named after today', async () => {
   });
 });
 
-test('shares a header-only file and shows a notice when there are no cards', async () => {
+test('shares a header-only file when there are no cards', async () => {
   const { text } = await exportCsvFile(await renderApp());
 
   expect(text).toMatch(/^\uFEFFid,.*,saleDate\r\n$/);
+});
+
+test('shows a header-only notice when there are no cards', async () => {
+  await exportCsvFile(await renderApp());
+
   expect(screen.getByText(HEADER_ONLY_NOTICE)).toBeOnTheScreen();
 });
 
@@ -77,8 +82,10 @@ test('ignores a tap while an export is pending', async () => {
 });
 
 describe('a failed export', () => {
+  let fileSharing;
+
   beforeEach(async () => {
-    const { fileSharing } = await renderApp({ cards: [buildCard()] });
+    ({ fileSharing } = await renderApp({ cards: [buildCard()] }));
     fileSharing.shareTextFile.mockRejectedValue(new Error('ENOSPC'));
     await startCsvExport();
   });
@@ -87,8 +94,10 @@ describe('a failed export', () => {
     expect(screen.getByText("Couldn't export")).toBeOnTheScreen();
   });
 
-  test('can be retried', () => {
-    expect(screen.getByRole('button', { name: /^Export CSV/ })).toBeEnabled();
+  test('can be retried', async () => {
+    await pressButton(/^Export CSV/);
+
+    expect(fileSharing.shareTextFile).toHaveBeenCalledTimes(2);
   });
 });
 

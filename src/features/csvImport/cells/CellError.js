@@ -1,4 +1,4 @@
-/** The cell of `field` keeps its row out. `message` completes a user-facing sentence about it. */
+/** The cell of `field` is invalid. `message` completes a user-facing sentence about it. */
 export class CellError extends Error {
   constructor(field, message) {
     super(message);

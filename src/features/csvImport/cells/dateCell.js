@@ -71,10 +71,10 @@ export function parseDateCandidates(text) {
  * @returns {{ value: string } | { error: string }}
  */
 export function parseDateCell(text, dateOrder) {
-  const readings = parseDateCandidates(text);
-  if (readings === null) {
+  const candidates = parseDateCandidates(text);
+  if (candidates === null) {
     return { error: 'is not a date' };
   }
-  const date = readings[dateOrder] ?? Object.values(readings).filter(Boolean).sort()[0];
+  const date = candidates[dateOrder] ?? Object.values(candidates).filter(Boolean).sort()[0];
   return date > getToday() ? { error: 'is in the future' } : { value: date };
 }

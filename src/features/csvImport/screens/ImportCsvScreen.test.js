@@ -113,7 +113,7 @@ test('reads ambiguous amounts and dates as the user answers', async () => {
   ]);
 });
 
-test('the main button leads to an open question', async () => {
+test('the main button focuses an open question', async () => {
   await chooseFile(`${HEADER}\nJ. Rivera,Baseball,NM,,2026-03-14`);
   await pressButton('Answer 1 question to import');
 
@@ -188,14 +188,24 @@ test('says so when the file cannot be read', async () => {
   expect(screen.getByText("Couldn't open this file")).toBeOnTheScreen();
 });
 
-test('a failed write stores nothing and keeps the preview', async () => {
-  await chooseFile(COMPLETE_FILE);
-  failWrites(services.storage);
-  await pressButton('Import 1 card');
+describe('a failed write', () => {
+  beforeEach(async () => {
+    await chooseFile(COMPLETE_FILE);
+    failWrites(services.storage);
+    await pressButton('Import 1 card');
+  });
 
-  expect(screen.getByText("Couldn't save")).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Import 1 card' })).toBeOnTheScreen();
-  expect(await readStoredCards(services)).toEqual([]);
+  test('is reported', () => {
+    expect(screen.getByText("Couldn't save")).toBeOnTheScreen();
+  });
+
+  test('keeps the preview', () => {
+    expect(screen.getByRole('button', { name: 'Import 1 card' })).toBeOnTheScreen();
+  });
+
+  test('stores nothing', async () => {
+    expect(await readStoredCards(services)).toEqual([]);
+  });
 });
 
 test('stays on the screen until a slow write ends', async () => {

@@ -43,7 +43,7 @@ async function createDraft() {
   await pressButton('Take Photo');
 }
 
-test('says what will go', async () => {
+test('shows the card, sale and photo counts', async () => {
   await openDeleteScreen();
 
   expect(screen.getByLabelText('Cards, 101')).toBeVisible();
