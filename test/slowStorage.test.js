@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildCard } from './builders';
 import { addEntries, renderBulkAdd } from './bulkAddActions';
-import { delayCalls } from './clock';
+import { advanceClock, delayCalls } from './clock';
 import { renderApp } from './renderApp';
+import { readStoredState } from './storedData';
 import {
+  changeAppState,
   fillCardForm,
   fillFields,
   getField,
@@ -86,4 +88,28 @@ test('a pending Undo disables the others', async () => {
   await pressButton('Undo Player 2');
 
   expect(screen.getByRole('button', { name: 'Undo Player 1' })).toBeDisabled();
+});
+
+test('Bulk Add stores no draft of a card that is being discarded', async () => {
+  const services = await renderBulkAdd();
+  await fillFields({ Player: 'M. Trem' });
+  delayCalls(services.storage.setMany, WRITE_DURATION_MS);
+  await pressButton('Done');
+  await pressButton('Discard');
+
+  await changeAppState('background');
+  await advanceClock(3 * WRITE_DURATION_MS);
+
+  expect((await readStoredState(services)).committed.drafts).toEqual({});
+});
+
+test('Bulk Add asks before discarding a photo that is being written', async () => {
+  const services = await renderBulkAdd();
+  delayCalls(services.photoFiles.writeResizedJpeg, WRITE_DURATION_MS);
+  await pressButton('Add photo');
+  await pressButton('Take Photo');
+
+  await pressSystemBack();
+
+  expect(screen.getByText('Discard this card?')).toBeOnTheScreen();
 });

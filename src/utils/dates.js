@@ -76,3 +76,8 @@ export function formatMonth(month) {
 export function formatShortMonth(month) {
   return format(parseISO(month), 'MMM');
 }
+
+/** Returns the local calendar date of `timestamp`. */
+export function getDateOfTimestamp(timestamp) {
+  return formatIsoDate(parseDate(timestamp));
+}

@@ -3,7 +3,7 @@
  * @property {import('../cards/cardModel').ActivityEvent} event
  * @property {import('../cards/cardModel').Card} card
  */
-import { formatIsoDate, parseDate } from '../../utils/dates';
+import { getDateOfTimestamp } from '../../utils/dates';
 
 export const MAX_ENTRY_COUNT = 50;
 
@@ -43,7 +43,7 @@ export function findRecentActivity(cards, maxCount = MAX_ENTRY_COUNT) {
 
 /** Adds `isFirstOfDay` and `isLastOfDay` to `entries`, by list position and local date. */
 export function markDayBoundaries(entries) {
-  const dates = entries.map(({ event }) => formatIsoDate(parseDate(event.at)));
+  const dates = entries.map(({ event }) => getDateOfTimestamp(event.at));
   return entries.map((entry, index) => ({
     ...entry,
     isFirstOfDay: dates[index] !== dates[index - 1],

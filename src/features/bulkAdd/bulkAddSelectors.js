@@ -1,4 +1,5 @@
 import pick from 'lodash/pick';
+import { getDateOfTimestamp } from '../../utils/dates';
 import { BLANK_VALUES } from '../cardForm/cardFormValues';
 import { selectCardById } from '../cards/cardSelectors';
 import { selectSettings } from '../settings/settingsSlice';
@@ -12,14 +13,22 @@ export function selectLastBatchCard(state) {
   return cardId === undefined ? null : selectCardById(state, cardId);
 }
 
+/** A card bought on the day it was saved carries "Today", which is null, instead of that date. */
+function getCarriedValues(card) {
+  const values = pick(card, CARRIED_FIELDS);
+  const isBoughtSameDay = card.purchaseDate === getDateOfTimestamp(card.createdAt);
+  return isBoughtSameDay ? { ...values, purchaseDate: null } : values;
+}
+
 /** Selects a blank form with the carried fields of a reopened batch, or of the previous visit. */
 export function selectInitialBulkValues(state) {
   const { lastBulkSport, lastBulkCondition } = selectSettings(state);
+  const lastCard = selectLastBatchCard(state);
   return {
     ...BLANK_VALUES,
     sport: lastBulkSport,
     condition: lastBulkCondition,
-    ...pick(selectLastBatchCard(state), CARRIED_FIELDS),
+    ...(lastCard && getCarriedValues(lastCard)),
   };
 }
 

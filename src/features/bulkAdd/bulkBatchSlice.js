@@ -1,21 +1,25 @@
-import { createSlice, original } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, original } from '@reduxjs/toolkit';
 import { FormId } from '../cardForm/formIds';
-import { addCard, deleteCard } from '../cards/cardsSlice';
+import { addCard, deleteCard, sellCard, updateCard } from '../cards/cardsSlice';
 
-// The cards added since Bulk Add was opened, oldest first, and the open Lot.
-const EMPTY_BATCH = { cardIds: [], lot: null };
+function clearLot(batch) {
+  batch.lot = null;
+}
 
 const bulkBatchSlice = createSlice({
   name: 'bulkBatch',
-  initialState: EMPTY_BATCH,
+  // The cards added since Bulk Add was opened, oldest first, and the open Lot.
+  initialState: { cardIds: [], lot: null },
   reducers: {
     setLotPrice(batch, { payload: price }) {
       batch.lot = { price, members: batch.lot?.members ?? [] };
     },
-    finishLot(batch) {
-      batch.lot = null;
+    finishLot: clearLot,
+    closeBatch(batch) {
+      // Mutating an empty batch changes nothing, so closing it needs no write.
+      batch.cardIds.length = 0;
+      clearLot(batch);
     },
-    closeBatch: () => EMPTY_BATCH,
   },
   extraReducers: (builder) =>
     builder
@@ -35,7 +39,9 @@ const bulkBatchSlice = createSlice({
         if (lot) {
           batch.lot.members = lot.members.filter(({ cardId }) => cardId !== deletedId);
         }
-      }),
+      })
+      // A lot stays open if closeBatch fails. Repricing must not change an edited or sold card.
+      .addMatcher(isAnyOf(updateCard, sellCard), clearLot),
 });
 
 export const bulkBatchReducer = bulkBatchSlice.reducer;

@@ -49,9 +49,14 @@ export function useCardForm({
     );
   const hasChanges = useWatch({ control, compute: containsChanges });
   const photoPath = useWatch({ control, name: 'photoPath' });
-  const { writeDraft, deleteDraft } = useFormDraft({ form, formId, cardId, hasChanges, isSaving });
-
-  const syncDraft = () => (containsChanges(form.getValues()) ? writeDraft() : deleteDraft());
+  const { writeDraft, deleteDraft, syncDraft } = useFormDraft({
+    form,
+    formId,
+    cardId,
+    initialValues,
+    hasChanges,
+    isSaving,
+  });
 
   // The draft refers to the photo, so the commit that replaces it also deletes the old files.
   function setPhotoPath(nextPhotoPath) {
@@ -94,6 +99,7 @@ export function useCardForm({
     isSaving,
     isBusy: isSaving || photoCapture.isBusy,
     saveCard: form.handleSubmit(commitCard, fieldFocus.focusFirstError),
+    commitAction,
     resetForm,
     deleteDraft,
   };

@@ -1,6 +1,6 @@
 import noop from 'lodash/noop';
 import { useCallback, useEffect, useRef } from 'react';
-import { useDispatch } from 'react-redux';
+import { shallowEqual, useDispatch } from 'react-redux';
 import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { discardDraft, saveDraft } from './draftsSlice';
 
@@ -8,7 +8,7 @@ import { discardDraft, saveDraft } from './draftsSlice';
  * Keeps a stored draft of `form`, so that it survives the system killing the app. A failed draft
  * write is not reported: the values are still on screen, and Save reports its own failure.
  */
-export function useFormDraft({ form, formId, cardId, hasChanges, isSaving }) {
+export function useFormDraft({ form, formId, cardId, initialValues, hasChanges, isSaving }) {
   const dispatch = useDispatch();
 
   // A draft queued behind a save, or by a photo that arrives after the screen closed, would
@@ -32,8 +32,12 @@ export function useFormDraft({ form, formId, cardId, hasChanges, isSaving }) {
     [dispatch, formId],
   );
 
+  // Unlike `hasChanges`, this includes the carried fields of Bulk Add.
+  const isDraftNeeded = () => !shallowEqual(form.getValues(), initialValues);
+  const syncDraft = () => (isDraftNeeded() ? writeDraft() : deleteDraft());
+
   useAppStateListener('background', () => {
-    if (hasChanges) {
+    if (isDraftNeeded()) {
       writeDraft();
     }
   });
@@ -44,5 +48,5 @@ export function useFormDraft({ form, formId, cardId, hasChanges, isSaving }) {
     }
   }, [hasChanges, deleteDraft]);
 
-  return { writeDraft, deleteDraft };
+  return { writeDraft, deleteDraft, syncDraft };
 }

@@ -1,6 +1,6 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useSelector, useStore } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import ConfirmDialog from '../../../components/ConfirmDialog';
 import Screen from '../../../components/Screen';
@@ -19,10 +19,9 @@ import { createBulkCardSchema } from '../lotSchemas';
 import { useBulkAddExit } from '../useBulkAddExit';
 
 const BulkAddScreen = () => {
-  const store = useStore();
   const { cardIds, lot } = useSelector(selectBulkBatch);
   const currencySymbol = useSelector(selectCurrencySymbol);
-  const [initialValues] = useState(() => selectInitialBulkValues(store.getState()));
+  const initialValues = useSelector(selectInitialBulkValues, shallowEqual);
   const schema = useMemo(() => createBulkCardSchema(lot, currencySymbol), [lot, currencySymbol]);
 
   const cardForm = useCardForm({
@@ -34,12 +33,7 @@ const BulkAddScreen = () => {
     createAction: (fields) => addCard(fields, FormId.Bulk),
     onSaved: startNextCard,
   });
-  const { requestDone, dialogProps } = useBulkAddExit({
-    isSaving: cardForm.isSaving,
-    hasUnsavedCard: cardForm.hasChanges,
-    lot,
-    currencySymbol,
-  });
+  const { requestDone, dialogProps } = useBulkAddExit({ cardForm, lot, currencySymbol });
 
   // A price error may not apply to the changed lot; Save & Next validates again.
   const { clearErrors } = cardForm.form;

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { addEntries, addEntry, renderBulkAdd } from '../../../../test/bulkAddActions';
+import { setClock } from '../../../../test/clock';
 import { failWrites } from '../../../../test/fakeStorage';
 import { relaunchApp } from '../../../../test/renderApp';
 import { getCardRowNames, getFocusedFieldLabel, getPicker } from '../../../../test/screenQueries';
 import { listPhotoFiles, readStoredCards } from '../../../../test/storedData';
 import {
+  changeAppState,
   fillFields,
   getField,
   pressButton,
@@ -186,4 +188,51 @@ test('Done after a relaunch opens Cards', async () => {
   await pressButton('Done');
 
   expect(getCardRowNames()).toEqual(['Player 1']);
+});
+
+test('Done leaves the screen when the write fails', async () => {
+  await addEntries(['5']);
+  failWrites(services.storage);
+
+  await pressButton('Done');
+
+  expect(getCardRowNames()).toEqual(['Player 1']);
+});
+
+test('Done writes nothing for an empty batch', async () => {
+  services.storage.setMany.mockClear();
+
+  await pressButton('Done');
+
+  expect(services.storage.setMany).not.toHaveBeenCalled();
+});
+
+describe('the first card after a relaunch on the next day', () => {
+  async function addCardAfterRelaunch() {
+    await changeAppState('background');
+    setClock('2027-01-10T10:00:00');
+    await relaunchApp(services);
+    await addEntry('M. Tremblay', '5');
+    return (await readStoredCards(services)).at(-1);
+  }
+
+  test('gets the new date if Date was Today', async () => {
+    await addEntries(['5']);
+
+    expect(await addCardAfterRelaunch()).toMatchObject({ purchaseDate: '2027-01-10' });
+  });
+
+  test('keeps a selected date', async () => {
+    await selectDate('Date', '2026-12-06');
+    await addEntries(['5']);
+
+    expect(await addCardAfterRelaunch()).toMatchObject({ purchaseDate: '2026-12-06' });
+  });
+
+  test('gets a sport that was selected after the last save', async () => {
+    await addEntries(['5']);
+    await selectOption('Sport', 'Baseball');
+
+    expect(await addCardAfterRelaunch()).toMatchObject({ sport: 'Baseball' });
+  });
 });
