@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildCard } from '../../../../test/builders';
+import { buildCard, CUSTOM_PROFILE } from '../../../../test/builders';
 import {
-  CUSTOM_PROFILE,
   readPlatformOptions,
   readStoredSale,
   renderFilledSheet,
