@@ -48,7 +48,9 @@ const AppModal = ({ isVisible, onClose, onHidden, animation = 'fade', contentSty
     >
       {/* A modal covers the tab bar of the screen that renders it. */}
       <BottomTabBarHeightContext value={undefined}>
-        <KeyboardSafeView style={contentStyle}>{children}</KeyboardSafeView>
+        <KeyboardSafeView style={[contentStyle, !isVisible && styles.closingContent]}>
+          {children}
+        </KeyboardSafeView>
       </BottomTabBarHeightContext>
       {isVisible && <ToastHost />}
     </Modal>
@@ -57,6 +59,8 @@ const AppModal = ({ isVisible, onClose, onHidden, animation = 'fade', contentSty
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  // A tap during the exit animation would repeat or contradict the action that closed the modal.
+  closingContent: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.backdrop, flex: 1 },
 });
 

@@ -36,7 +36,7 @@ const Sheet = ({ isVisible, onClose, children, ...modalProps }) => {
     >
       <View
         onAccessibilityEscape={dismissSheet}
-        style={[styles.sheet, { paddingBottom: insets.bottom }, !isVisible && styles.closingSheet]}
+        style={[styles.sheet, { paddingBottom: insets.bottom }]}
       >
         <DismissHandlerContext value={dismissHandlerRef}>{children}</DismissHandlerContext>
       </View>
@@ -52,8 +52,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -1,
     marginTop: spacing.xs,
   },
-  // A tap during the exit animation would repeat the action that closed the sheet.
-  closingSheet: { pointerEvents: 'none' },
 });
 
 export default Sheet;

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCard, buildListedCard, buildSoldCard } from '../../../../test/builders';
+import { settleApp } from '../../../../test/clock';
 import { renderApp } from '../../../../test/renderApp';
 import { readStoredCards } from '../../../../test/storedData';
 import { openCard, pressButton } from '../../../../test/userActions';
@@ -84,4 +85,15 @@ test('warns that deleting a sold card changes the totals', async () => {
   await pressButton('Delete card');
 
   expect(screen.getByText(/your totals will change/)).toBeOnTheScreen();
+});
+
+test('ignores Delete while the cancelled dialog is closing', async () => {
+  const services = await openDetail(buildCard());
+  await pressButton('Delete card');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await settleApp();
+
+  expect(await readStoredCards(services)).toHaveLength(1);
 });
