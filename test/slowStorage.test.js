@@ -113,3 +113,36 @@ test('Bulk Add asks before discarding a photo that is being written', async () =
 
   expect(screen.getByText('Discard this card?')).toBeOnTheScreen();
 });
+
+test('Edit Card asks before discarding a photo that is being written', async () => {
+  const services = await openDetail();
+  await pressButton('Edit card');
+  delayCalls(services.photoFiles.writeResizedJpeg, WRITE_DURATION_MS);
+  await pressButton('Take Photo');
+
+  await pressSystemBack();
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('Card Detail stays open until its photo is written', async () => {
+  const services = await openDetail();
+  delayCalls(services.photoFiles.writeResizedJpeg, WRITE_DURATION_MS);
+  await pressButton('Add photo');
+  await pressButton('Take Photo');
+
+  await pressSystemBack();
+
+  expect(screen.getByRole('heading', { name: 'J. Rivera' })).toBeVisible();
+});
+
+test('Clear form is disabled while a photo is being written', async () => {
+  const services = await renderApp();
+  await pressTab('Add');
+  await fillFields({ Player: 'J. Rivera' });
+  delayCalls(services.photoFiles.writeResizedJpeg, WRITE_DURATION_MS);
+
+  await pressButton('Take Photo');
+
+  expect(screen.getByRole('button', { name: 'Clear form' })).toBeDisabled();
+});

@@ -3,8 +3,8 @@ import { colors } from '../theme/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-const TextButton = ({ label, onPress, style }) => (
-  <Touchable onPress={() => onPress()} style={[styles.button, style]}>
+const TextButton = ({ label, onPress, isDisabled, style }) => (
+  <Touchable disabled={isDisabled} onPress={() => onPress()} style={[styles.button, style]}>
     <AppText variant="control" color={colors.accent}>
       {label}
     </AppText>

@@ -51,7 +51,9 @@ const AddCardScreen = ({ navigation }) => {
           </ScreenHeader>
         }
       >
-        {cardForm.hasChanges && <TextButton label="Clear form" onPress={clearDialog.open} />}
+        {cardForm.hasChanges && (
+          <TextButton label="Clear form" isDisabled={cardForm.isBusy} onPress={clearDialog.open} />
+        )}
       </CardFormLayout>
       <ConfirmDialog
         isVisible={clearDialog.isVisible}

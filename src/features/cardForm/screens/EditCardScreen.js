@@ -29,7 +29,7 @@ const EditCardScreen = ({ navigation, route }) => {
     onSaved: closeAfterSave,
   });
   const allowLeaving = useLeaveGuard(
-    cardForm.hasChanges || cardForm.isSaving,
+    cardForm.hasChanges || cardForm.isBusy,
     cardForm.isSaving ? noop : discardDialog.open,
   );
 

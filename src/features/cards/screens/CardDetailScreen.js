@@ -30,7 +30,8 @@ const CardDetailScreen = ({ navigation, route }) => {
   const photoCapture = useCardPhotoCapture(card.id);
   const { commitAction, isPending: isDeleting } = useCommit();
   const { showSuccess } = useToast();
-  const allowLeaving = useLeaveGuard(isDeleting, noop);
+  const isLocked = isDeleting || photoCapture.isBusy;
+  const allowLeaving = useLeaveGuard(isLocked, noop);
 
   async function commitDeletion() {
     if (await commitAction(deleteCard(card.id))) {
@@ -43,7 +44,7 @@ const CardDetailScreen = ({ navigation, route }) => {
   return (
     <>
       <Screen
-        isLocked={isDeleting || photoCapture.isBusy}
+        isLocked={isLocked}
         header={
           <ScreenHeader onBack={navigation.goBack}>
             <IconButton
