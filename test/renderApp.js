@@ -4,7 +4,8 @@ import { settleApp } from './clock';
 import { createSeededServices } from './storedData';
 
 export async function launchApp(services) {
-  render(<App services={services} />);
+  // A new process has a new services object, so it opens its own store.
+  render(<App services={{ ...services }} />);
   await settleApp();
 }
 

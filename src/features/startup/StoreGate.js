@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 import { ServicesContext, useServices } from '../../services/ServicesContext';
 import { NewerFormatError } from '../../store/formatVersion';
-import { startPhotoCleanup } from '../photos/photoCleanup';
-import { openCollection } from './openCollection';
+import { initializeApp } from './initializeApp';
 import LoadingScreen from './screens/LoadingScreen';
 import RecoveryScreen from './screens/RecoveryScreen';
 
@@ -16,11 +15,8 @@ const StoreGate = ({ children }) => {
   const [isNewerFormat, setIsNewerFormat] = useState(false);
 
   useEffect(() => {
-    openCollection(services).then(
-      (store) => {
-        const photoFiles = startPhotoCleanup(services.photoFiles, store.getState().committed);
-        setResult({ attemptNumber, store, services: { ...services, photoFiles } });
-      },
+    initializeApp(services).then(
+      (app) => setResult({ attemptNumber, ...app }),
       (error) => {
         if (error instanceof NewerFormatError) {
           setIsNewerFormat(true);

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { buildCard } from '../../../test/builders';
-import { delayCalls } from '../../../test/clock';
+import { advanceClock, delayCalls, settleApp } from '../../../test/clock';
 import { launchApp } from '../../../test/renderApp';
 import { createSeededServices } from '../../../test/storedData';
-import { pressButton } from '../../../test/userActions';
+import { openCard, pressButton } from '../../../test/userActions';
+import App from '../../App';
 
 async function launchWithOneFailedRead() {
   const services = await createSeededServices({ cards: [buildCard()] });
@@ -32,4 +33,21 @@ test('Try Again opens the collection once it is readable', async () => {
   await pressButton('Try Again');
 
   expect(screen.getByLabelText('Total Investment, $10.00')).toBeVisible();
+});
+
+test('shows a photo that arrives after a remount in the same process', async () => {
+  const services = await createSeededServices({ cards: [buildCard()] });
+  delayCalls(services.photoPicker.takePhoto, 10000);
+  render(<App services={services} />);
+  await settleApp();
+  await openCard();
+  await pressButton('Add photo');
+  await pressButton('Take Photo');
+
+  screen.unmount();
+  render(<App services={services} />);
+  await advanceClock(10000);
+  await openCard();
+
+  expect(screen.getByRole('button', { name: 'View photo' })).toBeVisible();
 });
