@@ -23,4 +23,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // On a cold cache, the first render in each worker also transforms React Native.
   testTimeout: 180000,
+  // A worker with a larger heap misses Jest's 500 ms deadline for exiting.
+  workerIdleMemoryLimit: '600MB',
 };
