@@ -1,5 +1,6 @@
 const fs = require('node:fs/promises');
-const { fillFields, pressButton, pressTab, chooseFile } = require('./actions');
+const { expect } = require('@playwright/test');
+const { chooseFile, fillFields, getText, pressButton, pressTab } = require('./actions');
 
 async function openSettingsRow(page, name) {
   await pressTab(page, 'Settings');
@@ -13,6 +14,8 @@ const openDeleteScreen = (page) => openSettingsRow(page, /^Delete all data/);
 async function downloadBackup(page) {
   const downloadPromise = page.waitForEvent('download');
   await pressButton(page, 'Back Up Now');
+  // The toast can expire before the browser has stored the download.
+  await expect(getText(page, 'Backup saved')).toBeVisible();
   const download = await downloadPromise;
   return {
     name: download.suggestedFilename(),
