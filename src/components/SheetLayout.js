@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useIsVeryNarrowWindow } from '../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { colors, spacing } from '../theme/theme';
 import AppText from './AppText';
 import ScrollArea from './ScrollArea';
@@ -25,8 +25,8 @@ const SheetHeader = ({ title, subtitle, leading, style }) => (
  * a pinned `footer`.
  */
 const SheetLayout = ({ footer, isScrollable = true, children, ...headerProps }) => {
-  // In such a window, a pinned header leaves no height for the focused field above the keyboard.
-  const shouldScrollHeader = useIsVeryNarrowWindow() && isScrollable;
+  // In such a window, a pinned header can leave no height for the focused field above the keyboard.
+  const shouldScrollHeader = useIsNarrowWindow() && isScrollable;
 
   return (
     <>
