@@ -29,6 +29,7 @@ const SaleFields = ({ control, previews, currencySymbol, shouldFocusPrice }) => 
           label="Sale price"
           currencySymbol={currencySymbol}
           autoFocus={shouldFocusPrice}
+          hasScrollMargin={false}
           inputStyle={styles.salePrice}
         />
         <FormField
