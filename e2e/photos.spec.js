@@ -98,11 +98,9 @@ for (const size of [
 test('a double tap zooms the full-screen photo', async ({ page }) => {
   await openViewer(page);
 
-  // On a busy machine, two clicks can arrive more than the 300 ms of a double tap apart.
-  await expect(async () => {
-    await page.mouse.dblclick(195, 420, { delay: 30 });
-    await expect.poll(() => getViewerPhotoWidth(page), { timeout: 5000 }).toBeCloseTo(780, 0);
-  }).toPass({ timeout: 20000 });
+  await page.mouse.dblclick(195, 420, { delay: 30 });
+
+  await expect.poll(() => getViewerPhotoWidth(page)).toBeCloseTo(780, 0);
 });
 
 test('a pinch zooms the full-screen photo', async ({ page }) => {
